@@ -1,0 +1,27 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native.*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'd3-.*',
+  'immer',
+  'nanoid',
+  'p-limit',
+  'p-timeout',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
