@@ -1,0 +1,67 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import path from 'node:path';
+import {z} from 'zod';
+
+const OUTPUT_DIRECTORY = 'build/ios';
+const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
+const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
+const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.hbc`;
+const TOOLING_PATH_PATTERN = /^(dev|test|e2e|bench)\//;
+
+function createBundle(): void {
+  execFileSync(
+    'node_modules/.bin/react-native',
+    [
+      'bundle',
+      '--platform=ios',
+      '--entry-file=index.ts',
+      '--dev=false',
+      // As in Xcode's bundling phase: Hermes needs no minification.
+      '--minify=false',
+      `--bundle-output=${BUNDLE_PATH}`,
+      `--sourcemap-output=${SOURCE_MAP_PATH}`,
+      `--assets-dest=${OUTPUT_DIRECTORY}`,
+    ],
+    {stdio: 'inherit'},
+  );
+}
+
+function assertNoToolingSources(): void {
+  const {sources} = z
+    .object({sources: z.array(z.string())})
+    .parse(JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8')));
+  const toolingPaths = sources
+    .map(sourcePath => path.relative('.', sourcePath))
+    .filter(sourcePath => TOOLING_PATH_PATTERN.test(sourcePath));
+  if (toolingPaths.length > 0) {
+    throw new Error(
+      `${BUNDLE_PATH} must not contain tooling, got ${toolingPaths.join(', ')}`,
+    );
+  }
+}
+
+function compileBytecode(): void {
+  const binaryDirectory =
+    process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+  execFileSync(
+    `node_modules/hermes-compiler/hermesc/${binaryDirectory}/hermesc`,
+    [
+      '-O',
+      '-output-source-map',
+      '-emit-binary',
+      // hermesc warns about every global that React Native defines at run time.
+      '-w',
+      `-out=${BYTECODE_PATH}`,
+      BUNDLE_PATH,
+    ],
+    {stdio: 'inherit'},
+  );
+}
+
+rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+createBundle();
+assertNoToolingSources();
+compileBytecode();
+console.log(`${BYTECODE_PATH}: ${statSync(BYTECODE_PATH).size} bytes`);
