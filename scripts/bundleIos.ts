@@ -1,13 +1,19 @@
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {mkdirSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {z} from 'zod';
+import {readJson} from './ios/files';
 
 const OUTPUT_DIRECTORY = 'build/ios';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
 const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.hbc`;
 const TOOLING_PATH_PATTERN = /^(dev|test|e2e|bench)\//;
+
+/** Metro writes an index source map, with one section for each module. */
+const indexSourceMapSchema = z.object({
+  sections: z.array(z.object({map: z.object({sources: z.array(z.string())})})),
+});
 
 function createBundle(): void {
   execFileSync(
@@ -28,10 +34,9 @@ function createBundle(): void {
 }
 
 function assertNoToolingSources(): void {
-  const {sources} = z
-    .object({sources: z.array(z.string())})
-    .parse(JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8')));
-  const toolingPaths = sources
+  const {sections} = readJson(SOURCE_MAP_PATH, indexSourceMapSchema);
+  const toolingPaths = sections
+    .flatMap(section => section.map.sources)
     .map(sourcePath => path.relative('.', sourcePath))
     .filter(sourcePath => TOOLING_PATH_PATTERN.test(sourcePath));
   if (toolingPaths.length > 0) {
