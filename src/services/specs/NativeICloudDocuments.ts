@@ -53,8 +53,9 @@ export interface Spec extends TurboModule {
 
   /**
    * Lists the files in no particular order, including other devices' files and
-   * files that are not uploaded yet. On a new installation the list can be
-   * incomplete until iCloud has synchronised the container's metadata.
+   * files that are not uploaded yet. iCloud's metadata can lag: a new
+   * installation can miss files at first, a deleted file can still be listed,
+   * and a replaced file can show its previous size and upload state.
    */
   listFiles(timeoutMs: number): Promise<ICloudFile[]>;
 
