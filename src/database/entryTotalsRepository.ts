@@ -1,0 +1,70 @@
+import type {LocalDate} from '../domain/dates/localDate';
+import type {EntryFilter} from '../domain/entries/entryFilter';
+import type {CategoryTotal, EntryTotals} from '../domain/reports/ledgerSlice';
+import {buildWhereClause} from './entryFilterSql';
+import type {SqlConnection} from './sqlConnection';
+import {selectRow} from './sqlHelpers';
+
+export interface EntryTotalsRepository {
+  sumMatching(filter: EntryFilter): Promise<EntryTotals>;
+  sumByDate(filter: EntryFilter): Promise<Record<LocalDate, EntryTotals>>;
+  sumByCategory(filter: EntryFilter): Promise<Record<string, CategoryTotal>>;
+  /** Returns null when there are no entries. */
+  findFirstDate(): Promise<LocalDate | null>;
+}
+
+// TOTAL, unlike SUM, returns 0 for no rows and cannot overflow.
+const TOTALS_SQL = `
+  TOTAL(amountMinor) FILTER (WHERE type = 'expense') AS expenseMinor,
+  TOTAL(amountMinor) FILTER (WHERE type = 'extraIncome') AS extraIncomeMinor,
+  COUNT(*) AS entryCount`;
+
+export function createEntryTotalsRepository(
+  connection: SqlConnection,
+): EntryTotalsRepository {
+  return {
+    sumMatching(filter) {
+      const where = buildWhereClause(filter);
+      return selectRow<EntryTotals>(
+        connection,
+        `SELECT ${TOTALS_SQL} FROM entries ${where.sql}`,
+        where.parameters,
+      );
+    },
+
+    async sumByDate(filter) {
+      const where = buildWhereClause(filter);
+      const rows = await connection.execute<
+        EntryTotals & {localDate: LocalDate}
+      >(
+        `SELECT localDate, ${TOTALS_SQL} FROM entries ${where.sql} GROUP BY localDate`,
+        where.parameters,
+      );
+      return Object.fromEntries(
+        rows.map(({localDate, ...totals}) => [localDate, totals]),
+      );
+    },
+
+    async sumByCategory(filter) {
+      const where = buildWhereClause(filter);
+      const rows = await connection.execute<
+        CategoryTotal & {categoryId: string}
+      >(
+        `SELECT categoryId, TOTAL(amountMinor) AS amountMinor, COUNT(*) AS entryCount
+         FROM entries ${where.sql} GROUP BY categoryId`,
+        where.parameters,
+      );
+      return Object.fromEntries(
+        rows.map(({categoryId, ...total}) => [categoryId, total]),
+      );
+    },
+
+    async findFirstDate() {
+      const {firstDate} = await selectRow<{firstDate: LocalDate | null}>(
+        connection,
+        'SELECT MIN(localDate) AS firstDate FROM entries',
+      );
+      return firstDate;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import {AppError} from '../domain/AppError';
+import {createLedger} from './migrations/001CreateLedger';
+import {addFixedCostsAndWorkDays} from './migrations/002AddFixedCostsAndWorkDays';
+import {addNormalizedNotes} from './migrations/003AddNormalizedNotes';
+import {runInTransaction} from './runInTransaction';
+import type {SqlConnection} from './sqlConnection';
+import {selectRow} from './sqlHelpers';
+
+/** Append only: PRAGMA user_version counts the migrations already applied. */
+const MIGRATIONS = [createLedger, addFixedCostsAndWorkDays, addNormalizedNotes];
+
+/** Throws an AppError with code 'databaseTooNew' if a later release wrote the file. */
+export async function readSchemaVersion(
+  connection: SqlConnection,
+): Promise<number> {
+  const {schemaVersion} = await selectRow<{schemaVersion: number}>(
+    connection,
+    'SELECT user_version AS schemaVersion FROM pragma_user_version',
+  );
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new AppError(
+      'databaseTooNew',
+      `user_version must be at most ${MIGRATIONS.length}, got ${schemaVersion}`,
+    );
+  }
+  return schemaVersion;
+}
+
+/** Applies all migrations after schemaVersion, or none if one fails. */
+export async function migrateDatabase(
+  connection: SqlConnection,
+  schemaVersion: number,
+): Promise<void> {
+  if (schemaVersion === MIGRATIONS.length) {
+    return;
+  }
+  await runInTransaction(connection, async () => {
+    for (const applyMigration of MIGRATIONS.slice(schemaVersion)) {
+      await applyMigration(connection);
+    }
+    await connection.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

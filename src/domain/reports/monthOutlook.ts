@@ -1,0 +1,58 @@
+import {
+  countDays,
+  getDayOfMonth,
+  getMonthRange,
+  getYearMonth,
+} from '../dates/localDate';
+import {roundAmount} from '../money/precision';
+import {getTrackedRange, type LedgerSlice} from './ledgerSlice';
+import {calculateAccruals, calculateTotals, combineTotals} from './totals';
+
+export interface MonthOutlook {
+  spentMinor: number;
+  /** The whole month's earnings plus extra income so far. */
+  monthIncomeMinor: number;
+  /** spentMinor / monthIncomeMinor. May exceed 1; null without income. */
+  spentRatio: number | null;
+  /** The share of the month's days up to and including today. */
+  elapsedRatio: number;
+  /** Expense entries per tracked day. Fixed costs are forecast exactly instead. */
+  averageDailyExpenseMinor: number;
+  hasFixedCosts: boolean;
+  forecastMinor: number;
+}
+
+/** ledger.range must include the whole month of ledger.today. */
+export function calculateMonthOutlook(ledger: LedgerSlice): MonthOutlook {
+  const monthRange = getMonthRange(getYearMonth(ledger.today));
+  const toDate = calculateTotals(ledger, monthRange);
+  const {expenseMinor, extraIncomeMinor, entryCount} = toDate;
+  const wholeMonth = combineTotals(calculateAccruals(ledger, monthRange), {
+    expenseMinor,
+    extraIncomeMinor,
+    entryCount,
+  });
+
+  const monthDayCount = countDays(monthRange);
+  const elapsedDayCount = getDayOfMonth(ledger.today);
+  const trackedDayCount = countDays(getTrackedRange(ledger, monthRange));
+  const averageDailyExpenseMinor = expenseMinor / Math.max(1, trackedDayCount);
+  const remainingExpenseMinor =
+    averageDailyExpenseMinor * (monthDayCount - elapsedDayCount);
+
+  return {
+    spentMinor: toDate.spentMinor,
+    monthIncomeMinor: wholeMonth.incomeMinor,
+    spentRatio:
+      wholeMonth.incomeMinor === 0
+        ? null
+        : toDate.spentMinor / wholeMonth.incomeMinor,
+    elapsedRatio: elapsedDayCount / monthDayCount,
+    averageDailyExpenseMinor,
+    hasFixedCosts: wholeMonth.fixedCostMinor > 0,
+    forecastMinor: roundAmount(
+      wholeMonth.balanceMinor - remainingExpenseMinor,
+      ledger.precision,
+    ),
+  };
+}

@@ -1,0 +1,82 @@
+import type {DateRange} from '../dates/localDate';
+import {roundAmount} from '../money/precision';
+import {calculateFixedCostShare} from '../recurring/fixedCost';
+import {calculateSourceEarnings} from '../recurring/incomeSource';
+import {sumBy} from '../sumBy';
+import {
+  type EntryTotals,
+  getTrackedRange,
+  type LedgerSlice,
+} from './ledgerSlice';
+
+/** Amounts computed from periods, each rounded once for the whole range. */
+export interface Accruals {
+  earnedMinor: number;
+  fixedCostMinor: number;
+}
+
+export interface Totals extends Accruals, EntryTotals {
+  /** earnedMinor + extraIncomeMinor */
+  incomeMinor: number;
+  /** expenseMinor + fixedCostMinor */
+  spentMinor: number;
+  balanceMinor: number;
+}
+
+/** Counts every day of range, future days too. */
+export function calculateAccruals(
+  ledger: LedgerSlice,
+  range: DateRange,
+): Accruals {
+  const earnedMinor = sumBy(ledger.incomeSources, source =>
+    calculateSourceEarnings(source, range),
+  );
+  const fixedCostMinor = sumBy(ledger.fixedCosts, fixedCost =>
+    calculateFixedCostShare(fixedCost, range),
+  );
+  return {
+    earnedMinor: roundAmount(earnedMinor, ledger.precision),
+    fixedCostMinor: roundAmount(fixedCostMinor, ledger.precision),
+  };
+}
+
+export function combineTotals(
+  accruals: Accruals,
+  entries: EntryTotals,
+): Totals {
+  const incomeMinor = accruals.earnedMinor + entries.extraIncomeMinor;
+  const spentMinor = accruals.fixedCostMinor + entries.expenseMinor;
+  return {
+    ...accruals,
+    ...entries,
+    incomeMinor,
+    spentMinor,
+    balanceMinor: incomeMinor - spentMinor,
+  };
+}
+
+/**
+ * Totals range, which must lie within ledger.range. Accruals stop after today,
+ * which counts in full. Every entry counts, whatever its date.
+ */
+export function calculateTotals(ledger: LedgerSlice, range: DateRange): Totals {
+  const days = Object.entries(ledger.totalsByDate)
+    .filter(([date]) => date >= range.firstDate && date <= range.lastDate)
+    .map(([, totals]) => totals);
+  return combineTotals(
+    calculateAccruals(ledger, getTrackedRange(ledger, range)),
+    {
+      expenseMinor: sumBy(days, day => day.expenseMinor),
+      extraIncomeMinor: sumBy(days, day => day.extraIncomeMinor),
+      entryCount: sumBy(days, day => day.entryCount),
+    },
+  );
+}
+
+/** Returns (incomeMinor - spentMinor) / incomeMinor, or null without income. */
+export function calculateSavingsRate({
+  incomeMinor,
+  spentMinor,
+}: Pick<Totals, 'incomeMinor' | 'spentMinor'>): number | null {
+  return incomeMinor === 0 ? null : (incomeMinor - spentMinor) / incomeMinor;
+}

@@ -1,0 +1,6 @@
+export type HapticIntent =
+  'press' | 'selection' | 'saved' | 'turnedGreen' | 'failure';
+
+export interface Haptics {
+  playHaptic(intent: HapticIntent): void;
+}

@@ -1,0 +1,5 @@
+import type {RegionSettings} from '../../domain/settings';
+
+export interface Region {
+  getRegionSettings(): RegionSettings;
+}

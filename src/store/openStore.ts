@@ -1,0 +1,44 @@
+import {openDatabase} from '../database/database';
+import {initializeLedger} from '../database/operations/initializeLedger';
+import {getLocalNow} from '../domain/dates/localTime';
+import {loadPreferences} from '../services/preferences/preferenceStorage';
+import type {Services} from '../services/services';
+import {categoriesApi} from './categoriesApi';
+import type {SessionState} from './sessionSlice';
+import {type AppStore, createAppStore} from './store';
+import type {StoreContext} from './storeContext';
+
+async function loadSession({
+  database,
+  services,
+}: StoreContext): Promise<SessionState> {
+  const region = services.region.getRegionSettings();
+  const preferences = await loadPreferences(services.preferenceStorage);
+  return database.runTransaction(async repositories => {
+    await initializeLedger(repositories, region.currencyCode);
+    return {
+      settings: await repositories.settings.getSettings(),
+      entitlement: await repositories.entitlement.getEntitlement(),
+      preferences,
+      region,
+      today: getLocalNow(services.clock).localDate,
+    };
+  });
+}
+
+/** Opens the database and loads what the first screen needs. Safe to retry. */
+export async function openStore(services: Services): Promise<AppStore> {
+  const connection = await services.openSqlConnection();
+  try {
+    const context = {database: await openDatabase(connection), services};
+    const store = createAppStore(context, await loadSession(context));
+    // This subscription is never released, so categories are always cached.
+    await store
+      .dispatch(categoriesApi.endpoints.getCategories.initiate())
+      .unwrap();
+    return store;
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+}

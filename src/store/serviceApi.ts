@@ -1,0 +1,13 @@
+import type {SerializedError} from '@reduxjs/toolkit';
+import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+
+/**
+ * Holds the slow endpoints: the App Store, iCloud, export and scanning. RTK
+ * Query delays an API's invalidations until its pending requests finish, so in
+ * databaseApi a hung call would leave every screen stale.
+ */
+export const serviceApi = createApi({
+  reducerPath: 'serviceApi',
+  baseQuery: fakeBaseQuery<SerializedError>(),
+  endpoints: () => ({}),
+});
