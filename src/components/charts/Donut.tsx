@@ -1,0 +1,133 @@
+import {arc, pie} from 'd3-shape';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
+import Svg, {Circle, Path} from 'react-native-svg';
+import {useAmountFormat} from '../../contexts/FormatContext';
+import {useServices} from '../../contexts/ServicesContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {formatAmount} from '../../domain/money/formatAmount';
+import {formatPercent} from '../../domain/money/formatNumber';
+import type {MixSlice} from '../../domain/reports/mix';
+import {sumBy} from '../../domain/sumBy';
+import {AmountText} from '../ui/AmountText';
+import {Text} from '../ui/Text';
+
+const SIZE = 132;
+const RADIUS = SIZE / 2;
+const RING_WIDTH = 15;
+const SELECTION_GROWTH = 3;
+const OUTER_RADIUS = RADIUS - SELECTION_GROWTH;
+const INNER_RADIUS = OUTER_RADIUS - RING_WIDTH;
+/** Keeps a tiny slice visible beside a huge one. */
+const MIN_SLICE_SHARE = 0.012;
+const FULL_TURN = 2 * Math.PI;
+
+interface DonutProps {
+  slices: readonly MixSlice[];
+  /** The word under the total, such as "spent". */
+  caption: string;
+}
+
+/** Shows the total in its centre, or the slice that was last tapped. */
+export function Donut({slices, caption}: DonutProps): ReactElement {
+  const {colors} = useTheme();
+  const {haptics} = useServices();
+  const format = useAmountFormat();
+  const [selectedId, setSelectedId] = useState<string | undefined>();
+  const selectedSlice = slices.find(slice => slice.id === selectedId);
+  const totalMinor = sumBy(slices, slice => slice.amountMinor);
+  const sectors = pie<MixSlice>()
+    .sort(null)
+    .padAngle(slices.length > 1 ? 0.04 : 0)
+    .value(slice => Math.max(slice.amountMinor, totalMinor * MIN_SLICE_SHARE))([
+    ...slices,
+  ]);
+
+  function selectSliceAt({x, y}: {x: number; y: number}): void {
+    const angle = (Math.atan2(x - RADIUS, RADIUS - y) + FULL_TURN) % FULL_TURN;
+    const isCentre = Math.hypot(x - RADIUS, y - RADIUS) < RADIUS / 3;
+    const tappedId = sectors.find(sector => angle < sector.endAngle)?.data.id;
+    haptics.playHaptic('selection');
+    setSelectedId(isCentre || tappedId === selectedId ? undefined : tappedId);
+  }
+  const tapGesture = useTapGesture({
+    disableReanimated: true,
+    onActivate: selectSliceAt,
+  });
+
+  return (
+    <GestureDetector gesture={tapGesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={`Chart of ${formatAmount(totalMinor, format)} ${caption}`}
+        style={styles.donut}>
+        <Svg
+          viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`}
+          width={SIZE}
+          height={SIZE}>
+          {sectors.length === 0 && (
+            <Circle
+              r={INNER_RADIUS + RING_WIDTH / 2}
+              fill="none"
+              stroke={colors.muted}
+              strokeWidth={RING_WIDTH}
+            />
+          )}
+          {sectors.map(sector => {
+            const isSelected = sector.data === selectedSlice;
+            const outerRadius = isSelected ? RADIUS : OUTER_RADIUS;
+            return (
+              <Path
+                key={sector.data.id}
+                d={
+                  arc()({...sector, innerRadius: INNER_RADIUS, outerRadius}) ??
+                  ''
+                }
+                fill={sector.data.color}
+                opacity={selectedSlice && !isSelected ? 0.35 : 1}
+              />
+            );
+          })}
+        </Svg>
+        <View style={styles.centre}>
+          {selectedSlice && (
+            <Text
+              variant="caption"
+              color="secondaryText"
+              align="center"
+              isCompact
+              numberOfLines={1}>
+              {selectedSlice.label}
+            </Text>
+          )}
+          <AmountText
+            variant="section"
+            align="center"
+            isFitted
+            amountMinor={selectedSlice?.amountMinor ?? totalMinor}
+          />
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            isCompact>
+            {selectedSlice
+              ? formatPercent(selectedSlice.amountMinor / totalMinor, format)
+              : caption}
+          </Text>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  donut: {width: SIZE, height: SIZE},
+  centre: {
+    position: 'absolute',
+    inset: RADIUS - INNER_RADIUS + 7,
+    justifyContent: 'center',
+  },
+});

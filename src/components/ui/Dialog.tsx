@@ -1,0 +1,82 @@
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {Keyboard, ScrollView, View} from 'react-native';
+import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {createThemedStyles} from '../../contexts/ThemeContext';
+import {radius, spacing} from '../../styles/layout';
+import {Button, type ButtonProps} from './Button';
+import {Text} from './Text';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  action?: ButtonProps;
+  dismissLabel?: string;
+  onDismiss(): void;
+}
+
+/** A question or a small picker. It is open for as long as it is mounted. */
+export function Dialog({
+  title,
+  message,
+  children,
+  action,
+  dismissLabel = 'Cancel',
+  onDismiss,
+}: DialogProps): ReactElement {
+  const styles = useStyles();
+  // Paper fades a dialog in only when `visible` changes after mounting.
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    Keyboard.dismiss();
+    setIsVisible(true);
+  }, []);
+
+  return (
+    <Portal>
+      <PaperDialog
+        visible={isVisible}
+        onDismiss={onDismiss}
+        style={styles.dialog}>
+        <View role="dialog" aria-label={title} style={styles.frame}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
+            <View style={styles.texts}>
+              <Text variant="sheetTitle" align="center" role="heading">
+                {title}
+              </Text>
+              {message !== undefined && (
+                <Text variant="secondary" color="secondaryText" align="center">
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            {action && <Button {...action} />}
+            <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+          </View>
+        </View>
+      </PaperDialog>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  dialog: {
+    maxHeight: '96%',
+    marginHorizontal: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  frame: {flexShrink: 1, marginTop: 0},
+  content: {gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xxl},
+  texts: {gap: spacing.sm},
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+}));

@@ -1,0 +1,28 @@
+import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {useColorScheme} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import {ThemeContext} from '../../contexts/ThemeContext';
+import type {ThemePreference} from '../../domain/settings';
+import {createPaperTheme} from '../../styles/paperTheme';
+import {darkTheme, lightTheme} from '../../styles/theme';
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+/** Also hosts dialogs, which therefore see only the contexts above this one. */
+export function ThemeProvider({
+  preference,
+  children,
+}: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,61 @@
+import {type ReactElement, useEffect} from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '../../contexts/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {GUTTER, radius, shadows, spacing} from '../../styles/layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** Clears the tab bar's add button and a screen's footer button. */
+const BOTTOM_OFFSET = 68;
+
+interface ToastProps {
+  message: string;
+  onUndo?(): void;
+}
+
+export function Toast({message, onUndo}: ToastProps): ReactElement {
+  const styles = useStyles();
+  const bottom =
+    Math.max(useSafeAreaInsets().bottom, spacing.lg) + BOTTOM_OFFSET;
+  const progress = useSharedValue(0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: (1 - progress.get()) * spacing.lg}],
+  }));
+  useEffect(() => progress.set(withTiming(1, {duration: 200})), [progress]);
+  useAnnouncement(message);
+
+  return (
+    <Animated.View style={[styles.toast, {bottom}, entranceStyle]}>
+      <Text variant="secondary" color="onPrimary" style={styles.message}>
+        {message}
+      </Text>
+      {onUndo && (
+        <Touchable label="Undo" onPress={onUndo} style={styles.action}>
+          <Text variant="labelStrong" color="toastAction">
+            Undo
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    borderRadius: radius.control,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.toast,
+  },
+  message: {flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14},
+  action: {justifyContent: 'center', paddingHorizontal: spacing.lg},
+}));

@@ -1,0 +1,16 @@
+import {useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export function useAppState(): typeof AppState.currentState {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+}
+
+/** Stays true while a system sheet or the app switcher makes the app inactive. */
+export function useIsInForeground(): boolean {
+  return useAppState() !== 'background';
+}
