@@ -1,0 +1,101 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useAmountFormat} from '../../contexts/FormatContext';
+import {createThemedStyles} from '../../contexts/ThemeContext';
+import {getEarningStatus} from '../../domain/balance/balanceStatus';
+import {
+  addEntryToDay,
+  describeEarningTime,
+  type EntryAmount,
+  removeEntryFromDay,
+} from '../../domain/balance/entryImpact';
+import {formatDate} from '../../domain/dates/formatDate';
+import type {LocalDateTime} from '../../domain/dates/localTime';
+import {
+  type EntryDraft,
+  getDraftDateTime,
+} from '../../domain/entries/entryDraft';
+import type {HomeSummary} from '../../domain/reports/homeSummary';
+import {radius, spacing} from '../../styles/layout';
+import {typography} from '../../styles/typography';
+import {Text} from '../ui/Text';
+import {BalancePreview} from './BalancePreview';
+
+interface EntryImpactProps {
+  draft: EntryDraft;
+  amount: EntryAmount;
+  homeSummary: HomeSummary;
+  now: LocalDateTime;
+}
+
+/** What the typed amount is worth in earning time, and what it does to today. */
+export function EntryImpact({
+  draft,
+  amount,
+  homeSummary,
+  now,
+}: EntryImpactProps): ReactElement {
+  const styles = useStyles();
+  const {isMasked} = useAmountFormat();
+  const {liveDay, entries, todayLedger} = homeSummary;
+  const {localDate} = getDraftDateTime(draft, now);
+  const storedEntry = entries.find(entry => entry.id === draft.id);
+  const dayBefore = storedEntry
+    ? removeEntryFromDay(liveDay, storedEntry)
+    : liveDay;
+  // Beside the typed amount, the earning time would reveal a hidden wage.
+  const earningTime =
+    amount.amountMinor > 0 && !isMasked
+      ? describeEarningTime(
+          amount.amountMinor,
+          todayLedger.incomeSources,
+          localDate,
+        )
+      : null;
+
+  return (
+    <View style={styles.column}>
+      <Text
+        variant="secondary"
+        color="secondaryText"
+        align="center"
+        isCompact
+        style={styles.earningTime}>
+        {earningTime && `${earningTime} of your earnings`}
+      </Text>
+      <View style={styles.box}>
+        {localDate === now.localDate ? (
+          <BalancePreview
+            dayBefore={dayBefore}
+            dayAfter={addEntryToDay(dayBefore, amount)}
+            status={getEarningStatus(todayLedger.incomeSources, now)}
+            msOfDay={now.msOfDay}
+          />
+        ) : (
+          <Text
+            variant="secondary"
+            color="secondaryText"
+            align="center"
+            isCompact>
+            Counts on {formatDate(localDate, 'weekdayDayMonth')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  column: {gap: spacing.md, marginTop: -spacing.md},
+  earningTime: {minHeight: typography.secondary.lineHeight},
+  box: {
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 58,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

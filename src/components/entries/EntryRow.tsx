@@ -1,0 +1,111 @@
+import {type ReactElement, useEffect, useRef} from 'react';
+import {View} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {useAmountFormat, useRegion} from '../../contexts/FormatContext';
+import {createThemedStyles} from '../../contexts/ThemeContext';
+import {formatTime} from '../../domain/dates/formatDate';
+import type {Category} from '../../domain/entries/category';
+import {
+  type Entry,
+  getEntryDateTime,
+  getSignedAmount,
+} from '../../domain/entries/entry';
+import {formatSignedAmount} from '../../domain/money/formatAmount';
+import {radius, shadows} from '../../styles/layout';
+import {CategoryIcon} from '../categories/CategoryIcon';
+import {AmountText} from '../ui/AmountText';
+import {RowLayout} from '../ui/RowLayout';
+import {Touchable} from '../ui/Touchable';
+import {SwipeAction} from './SwipeAction';
+
+const ACCESSIBILITY_ACTIONS = [
+  {name: 'edit', label: 'Edit'},
+  {name: 'delete', label: 'Delete'},
+];
+
+export interface EntryActions {
+  onEditEntry(entry: Entry): void;
+  onDeleteEntry(entry: Entry): void;
+}
+
+interface EntryRowProps extends EntryActions {
+  entry: Entry;
+  category: Category;
+}
+
+/** A tap or a swipe to the right edits; a swipe to the left offers Delete. */
+export function EntryRow({
+  entry,
+  category,
+  onEditEntry,
+  onDeleteEntry,
+}: EntryRowProps): ReactElement {
+  const styles = useStyles();
+  const format = useAmountFormat();
+  const {uses24HourClock} = useRegion();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A virtualised list reuses a row for another entry.
+  useEffect(() => swipeable.current?.reset(), [entry.id]);
+
+  const amountMinor = getSignedAmount(entry);
+  const time = formatTime(getEntryDateTime(entry).msOfDay, uses24HourClock);
+  const description = entry.note === '' ? time : `${time} · ${entry.note}`;
+
+  function runAction(action: (entry: Entry) => void): void {
+    swipeable.current?.close();
+    action(entry);
+  }
+
+  return (
+    <View style={styles.card}>
+      <Swipeable
+        ref={swipeable}
+        overshootLeft={false}
+        overshootRight={false}
+        containerStyle={styles.clip}
+        renderLeftActions={() => (
+          <SwipeAction kind="edit" onPress={() => runAction(onEditEntry)} />
+        )}
+        renderRightActions={() => (
+          <SwipeAction kind="delete" onPress={() => runAction(onDeleteEntry)} />
+        )}>
+        <Touchable
+          label={`${category.name}, ${formatSignedAmount(amountMinor, format)}, ${description}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({nativeEvent}) =>
+            runAction(
+              nativeEvent.actionName === 'delete' ? onDeleteEntry : onEditEntry,
+            )
+          }
+          onPress={() => runAction(onEditEntry)}
+          style={styles.row}
+          pressedStyle={styles.pressedRow}>
+          <RowLayout
+            leading={<CategoryIcon category={category} />}
+            title={category.name}
+            description={description}
+            isSingleLine>
+            <AmountText
+              variant="bodyMedium"
+              amountMinor={amountMinor}
+              isSigned
+            />
+          </RowLayout>
+        </Touchable>
+      </Swipeable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  clip: {borderRadius: radius.control},
+  row: {backgroundColor: colors.surface},
+  pressedRow: {backgroundColor: colors.muted},
+}));

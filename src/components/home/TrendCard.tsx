@@ -1,0 +1,61 @@
+import {type ReactElement, useState} from 'react';
+import {formatDate, formatDayHeading} from '../../domain/dates/formatDate';
+import type {LocalDate} from '../../domain/dates/localDate';
+import type {DaySummary} from '../../domain/reports/daySummary';
+import {BarChart} from '../charts/BarChart';
+import {createDayBar} from '../charts/chartBar';
+import {AmountText} from '../ui/AmountText';
+import {Button} from '../ui/Button';
+import {Card} from '../ui/Card';
+
+interface TrendCardProps {
+  days: readonly DaySummary[];
+  balanceMinor: number;
+  today: LocalDate;
+  onOpenDay(date: LocalDate): void;
+}
+
+export function TrendCard({
+  days,
+  balanceMinor,
+  today,
+  onOpenDay,
+}: TrendCardProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const selectedDay = days.find(day => day.date === selectedDate);
+  const bars = days.map(day =>
+    createDayBar(
+      day,
+      day.date === today ? 'Today' : formatDate(day.date, 'shortWeekday'),
+    ),
+  );
+
+  return (
+    <Card
+      title={
+        selectedDay ? formatDayHeading(selectedDay.date, today) : 'Last 7 days'
+      }
+      accessory={
+        <AmountText
+          variant="section"
+          amountMinor={selectedDay?.balanceMinor ?? balanceMinor}
+          isSigned
+        />
+      }>
+      <BarChart
+        summary="Chart of your balance on each of the last 7 days"
+        bars={bars}
+        height={88}
+        selectedKey={selectedDay?.date ?? null}
+        onSelect={setSelectedDate}
+      />
+      {selectedDay && (
+        <Button
+          variant="secondary"
+          label="Open this day"
+          onPress={() => onOpenDay(selectedDay.date)}
+        />
+      )}
+    </Card>
+  );
+}

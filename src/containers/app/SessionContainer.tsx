@@ -1,0 +1,45 @@
+import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {ThemeProvider} from '../../components/ui/ThemeProvider';
+import {AmountFormatContext, RegionContext} from '../../contexts/FormatContext';
+import {createAmountFormat} from '../../domain/money/amountFormat';
+import {getCurrency} from '../../domain/money/currencies';
+import {FailureScreen} from '../../screens/app/FailureScreen';
+import {useAppSelector, usePreference, useSetting} from '../../store/hooks';
+import {LifecycleEffects} from './LifecycleEffects';
+import {ToastContainer} from './ToastContainer';
+
+function RenderFailure({resetErrorBoundary}: FallbackProps): ReactElement {
+  return <FailureScreen kind="render" onRetry={resetErrorBoundary} />;
+}
+
+/** Provides the user's formats and theme, and the parts that outlive a screen. */
+export function SessionContainer({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const region = useAppSelector(state => state.session.region);
+  const currencyCode = useSetting('currencyCode');
+  const storedMinorDigits = useSetting('storedMinorDigits');
+  const themePreference = usePreference('theme');
+  const amountFormat = useMemo(
+    () =>
+      createAmountFormat(getCurrency(currencyCode), storedMinorDigits, region),
+    [currencyCode, storedMinorDigits, region],
+  );
+
+  return (
+    <RegionContext value={region}>
+      <AmountFormatContext value={amountFormat}>
+        <ThemeProvider preference={themePreference}>
+          <ErrorBoundary FallbackComponent={RenderFailure}>
+            {children}
+            <ToastContainer />
+            <LifecycleEffects />
+          </ErrorBoundary>
+        </ThemeProvider>
+      </AmountFormatContext>
+    </RegionContext>
+  );
+}

@@ -1,0 +1,39 @@
+import type {RecurringListProps} from '../../components/recurring/RecurringItemList';
+import {useServices} from '../../contexts/ServicesContext';
+import {pausePeriods, resumePeriods} from '../../domain/recurring/periods';
+import type {RecurringItem} from '../../domain/recurring/recurringItem';
+import {useToday} from '../../store/hooks';
+import {useFailureToast} from '../shared/useFailureToast';
+
+type Mutation<Arg> = (arg: Arg) => Promise<{error?: unknown}>;
+
+export function useRecurringItemActions<Item extends RecurringItem>(
+  saveItem: Mutation<Item>,
+  purgeItem: Mutation<string>,
+): Pick<
+  RecurringListProps<Item>,
+  'today' | 'onPause' | 'onResume' | 'onDelete'
+> {
+  const today = useToday();
+  const {clock} = useServices();
+  const reportFailure = useFailureToast();
+  const pauseItem = (item: Item): Item => ({
+    ...item,
+    periods: pausePeriods(item.periods, today),
+  });
+
+  return {
+    today,
+    onPause: item => reportFailure(saveItem(pauseItem(item))),
+    onResume: item =>
+      reportFailure(
+        saveItem({...item, periods: resumePeriods(item.periods, today)}),
+      ),
+    onDelete: (item, keepsPastDays) =>
+      reportFailure(
+        keepsPastDays
+          ? saveItem({...pauseItem(item), deletedAt: clock.getNowMs()})
+          : purgeItem(item.id),
+      ),
+  };
+}

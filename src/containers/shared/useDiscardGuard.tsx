@@ -1,0 +1,56 @@
+import {type NavigationAction, useNavigation} from '@react-navigation/native';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {Dialog} from '../../components/ui/Dialog';
+
+interface DiscardGuard {
+  /** The container renders this beside its screen. */
+  discardDialog: ReactNode;
+  /** Goes back without the question, after a save or delete. */
+  closeScreen(): void;
+}
+
+/** Asks before any way of leaving the screen would drop unsaved input. */
+export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const isClosing = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (hasUnsavedInput && !isClosing.current) {
+          event.preventDefault();
+          setBlockedAction(event.data.action);
+        }
+      }),
+    [navigation, hasUnsavedInput],
+  );
+
+  function discardInput(action: NavigationAction): void {
+    setBlockedAction(null);
+    isClosing.current = true;
+    navigation.dispatch(action);
+  }
+
+  return {
+    discardDialog: blockedAction && (
+      <Dialog
+        title="Discard your changes?"
+        message="What you entered hasn’t been saved."
+        action={{
+          label: 'Discard',
+          variant: 'destructive',
+          onPress: () => discardInput(blockedAction),
+        }}
+        dismissLabel="Keep editing"
+        onDismiss={() => setBlockedAction(null)}
+      />
+    ),
+    closeScreen() {
+      isClosing.current = true;
+      navigation.goBack();
+    },
+  };
+}
