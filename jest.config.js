@@ -18,9 +18,13 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  // Fake timers drive the clock, the frame callback and timeouts.
+  fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask']},
   testMatch: ['<rootDir>/**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   testTimeout: 60_000,
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],

@@ -1,0 +1,34 @@
+import type {SqlConnection, SqlValue} from '../../src/database/sqlConnection';
+import type {Faults} from './faults';
+import {waitForDelay} from './waitForDelay';
+
+const SLOW_READ_DELAY_MS = 5000;
+const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/;
+/** The reads that screens make. Start-up makes none of them. */
+const LEDGER_READ_PATTERN =
+  /^\s*SELECT[^]*FROM (entries|incomeSources|fixedCosts)/;
+
+/** Opens connection with the database faults applied. */
+export async function openFaultyConnection(
+  connection: SqlConnection,
+  faults: Faults,
+): Promise<SqlConnection> {
+  if (faults.has('databaseOpen')) {
+    throw new Error('unable to open database file');
+  }
+  return {
+    async execute<Row>(sql: string, parameters?: SqlValue[]) {
+      if (faults.has('diskFull') && WRITE_PATTERN.test(sql)) {
+        throw new Error('database or disk is full');
+      }
+      if (faults.has('databaseRead') && LEDGER_READ_PATTERN.test(sql)) {
+        throw new Error('disk I/O error');
+      }
+      if (faults.has('databaseSlow') && LEDGER_READ_PATTERN.test(sql)) {
+        await waitForDelay(SLOW_READ_DELAY_MS);
+      }
+      return connection.execute<Row>(sql, parameters);
+    },
+    close: () => connection.close(),
+  };
+}

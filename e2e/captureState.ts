@@ -1,0 +1,78 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Page, test} from '@playwright/test';
+import {openApp} from './preview';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../build/screenshots');
+const TRANSITION_MS = 700;
+const SMALL_VIEWPORT = {width: 375, height: 667};
+
+const STANDARD_VARIANT = {suffix: '', device: {}, parameters: {}};
+const DENSE_VARIANTS = [
+  {suffix: '-small', device: {viewport: SMALL_VIEWPORT}, parameters: {}},
+  {
+    suffix: '-vnd',
+    device: {viewport: SMALL_VIEWPORT},
+    parameters: {scenario: 'extremeVnd'},
+  },
+  {
+    suffix: '-kwd-de',
+    device: {viewport: SMALL_VIEWPORT, locale: 'de-DE'},
+    parameters: {scenario: 'extremeKwd'},
+  },
+];
+
+interface ScreenState {
+  /** Added to scenario=demo and now=2027-01-21T16:00. */
+  parameters?: Record<string, string>;
+  /** Also captures a small phone, with ordinary and with extreme content. */
+  isDense?: boolean;
+  reachState?(page: Page): Promise<unknown>;
+}
+
+async function findSeriousViolations(page: Page) {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) =>
+      nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+    );
+}
+
+/** Saves a light and a dark screenshot of a state, and checks both with axe. */
+export function captureState(
+  name: string,
+  {parameters, isDense, reachState}: ScreenState = {},
+) {
+  for (const variant of [
+    STANDARD_VARIANT,
+    ...(isDense ? DENSE_VARIANTS : []),
+  ]) {
+    test.describe(() => {
+      test.use(variant.device);
+
+      test(name + variant.suffix, async ({page}) => {
+        await openApp(page, {
+          scenario: 'demo',
+          now: '2027-01-21T16:00',
+          ...parameters,
+          ...variant.parameters,
+        });
+        await reachState?.(page);
+
+        for (const colorScheme of ['light', 'dark'] as const) {
+          await page.emulateMedia({colorScheme});
+          await page.waitForTimeout(TRANSITION_MS);
+          await page.screenshot({
+            path: path.join(
+              OUTPUT_DIRECTORY,
+              `${name}${variant.suffix}-${colorScheme}.png`,
+            ),
+          });
+          expect.soft(await findSeriousViolations(page)).toEqual([]);
+        }
+        expect(await page.pageErrors()).toEqual([]);
+      });
+    });
+  }
+}

@@ -1,0 +1,35 @@
+import initSqlJs from 'sql.js';
+import {createSqlJsConnection} from '../dev/fakes/sqlJsConnection';
+import {type SampleLedger, saveSampleLedger} from '../dev/samples/sampleLedger';
+import {openDatabase} from '../src/database/database';
+import {readLedgerSlice} from '../src/database/operations/readLedgerSlice';
+import {createRepositories} from '../src/database/repositories';
+import type {DateRange} from '../src/domain/dates/localDate';
+
+export async function createInMemoryConnection() {
+  const sqlJs = await initSqlJs();
+  return createSqlJsConnection(new sqlJs.Database());
+}
+
+/** Returns the app's SQL repositories over an in-memory database that holds ledger. */
+export async function createInMemoryRepositories(ledger: SampleLedger = {}) {
+  const connection = await createInMemoryConnection();
+  const database = await openDatabase(connection);
+  await database.runTransaction(repositories =>
+    saveSampleLedger(repositories, ledger),
+  );
+  return createRepositories(connection);
+}
+
+/** Stores ledger and reads range back, as a report would. */
+export async function createLedgerSlice(
+  ledger: SampleLedger,
+  range: DateRange,
+  today: string,
+) {
+  return readLedgerSlice(
+    await createInMemoryRepositories(ledger),
+    range,
+    today,
+  );
+}
