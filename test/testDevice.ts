@@ -1,3 +1,7 @@
+import {createFakeConnectivity} from '../dev/fakes/fakeConnectivity';
+import {createFakeBilling} from '../dev/fakes/fakeBilling';
+import {createFakeFileSharing} from '../dev/fakes/fakeFileSharing';
+import {createFakeBiometrics} from '../dev/fakes/fakeBiometrics';
 import {FakeSafeAreaProvider} from '../dev/fakes/FakeSafeAreaProvider';
 import type {Fault} from '../dev/fakes/faults';
 import {openFaultyConnection} from '../dev/fakes/faultyConnection';
@@ -13,6 +17,8 @@ import type {RegionSettings} from '../src/domain/settings';
 import type {Services} from '../src/services/services';
 import {createInMemoryConnection} from './inMemoryDatabase';
 import {US_REGION} from './regions';
+import {createFakeScanServices} from '../dev/fakes/fakeScanServices';
+import {createTestBackupServices} from './testBackupServices';
 import {TestDatePicker} from './TestDatePicker';
 
 export interface TestDeviceOptions {
@@ -57,6 +63,12 @@ export async function createTestDevice({
     clock,
     region: {getRegionSettings: () => region},
     haptics: {playHaptic: jest.fn()},
+    connectivity: createFakeConnectivity(faults),
+    billing: createFakeBilling(faults, tier),
+    fileSharing: createFakeFileSharing(faults),
+    biometrics: createFakeBiometrics(faults),
+    ...createTestBackupServices(faults),
+    ...createFakeScanServices(faults),
     SafeAreaProvider: FakeSafeAreaProvider,
     DatePicker: TestDatePicker,
     Gradient: SvgGradient,

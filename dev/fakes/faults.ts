@@ -5,6 +5,44 @@ export const FAULTS = [
   'databaseRead',
   'databaseSlow',
   'diskFull',
+  // Network
+  'offline',
+  // App Store
+  'storeSlow',
+  'storeTimeout',
+  'storeRefusal',
+  'storeSignedOut',
+  'paymentsRestricted',
+  'productMissing',
+  'purchaseCancelled',
+  'purchaseDeferred',
+  'purchaseRefused',
+  'purchaseRefunded',
+  // iCloud
+  'iCloudSignedOut',
+  'iCloudFull',
+  'iCloudSlow',
+  'iCloudTimeout',
+  'iCloudNotUploaded',
+  'iCloudNotDownloaded',
+  'iCloudCorruptRead',
+  // Export
+  'exportWrite',
+  'exportSlow',
+  // Receipt scan
+  'cameraNotDetermined',
+  'cameraDenied',
+  'cameraRestricted',
+  'noCamera',
+  'captureFailure',
+  'photoCancelled',
+  'photoUnreadable',
+  'recognitionSlow',
+  'noAmount',
+  // Face ID
+  'biometricsRejected',
+  'biometricsUnavailable',
+  'noPasscode',
 ] as const;
 
 export type Fault = (typeof FAULTS)[number];

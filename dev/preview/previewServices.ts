@@ -1,4 +1,6 @@
 import type {Services} from '../../src/services/services';
+import {createFakeConnectivity} from '../fakes/fakeConnectivity';
+import {createFakeBiometrics} from '../fakes/fakeBiometrics';
 import {FakeSafeAreaProvider} from '../fakes/FakeSafeAreaProvider';
 import {openFaultyConnection} from '../fakes/faultyConnection';
 import {createMemoryPreferenceStorage} from '../fakes/memoryPreferenceStorage';
@@ -9,6 +11,10 @@ import {
   browserRegion,
   createBrowserClock,
 } from './browserDevice';
+import {createPreviewBilling} from './previewBilling';
+import {createPreviewFileSharing} from './previewFileSharing';
+import {createFakeScanServices} from '../fakes/fakeScanServices';
+import {createPreviewBackupServices} from './previewBackupServices';
 import {createPreviewConnection} from './previewDatabase';
 import type {PreviewOptions} from './previewOptions';
 
@@ -26,6 +32,12 @@ export async function createPreviewServices(
     clock,
     region: browserRegion,
     haptics: {playHaptic() {}},
+    connectivity: createFakeConnectivity(faults),
+    billing: createPreviewBilling(options),
+    fileSharing: createPreviewFileSharing(options),
+    biometrics: createFakeBiometrics(faults),
+    ...createPreviewBackupServices(options),
+    ...createFakeScanServices(faults),
     SafeAreaProvider: FakeSafeAreaProvider,
     DatePicker: BrowserDatePicker,
     Gradient: SvgGradient,

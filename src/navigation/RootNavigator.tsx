@@ -3,6 +3,19 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {type ReactElement, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
+import {DayDetailContainer} from '../containers/calendar/DayDetailContainer';
+import {SearchContainer} from '../containers/search/SearchContainer';
+import {CategoryDetailContainer} from '../containers/report/CategoryDetailContainer';
+import {TimelineContainer} from '../containers/report/TimelineContainer';
+import {CategoriesContainer} from '../containers/categories/CategoriesContainer';
+import {CategoryFormContainer} from '../containers/categories/CategoryFormContainer';
+import {CurrencyContainer} from '../containers/settings/CurrencyContainer';
+import {PrivacyContainer} from '../containers/settings/PrivacyContainer';
+import {BackupContainer} from '../containers/backup/BackupContainer';
+import {CsvExportContainer} from '../containers/export/CsvExportContainer';
+import {MembershipContainer} from '../containers/membership/MembershipContainer';
+import {ReceiptScanContainer} from '../containers/scan/ReceiptScanContainer';
+import {OnboardingRestoreContainer} from '../containers/backup/OnboardingRestoreContainer';
 import {EntryDetailContainer} from '../containers/entries/EntryDetailContainer';
 import {QuickEntryContainer} from '../containers/entries/QuickEntryContainer';
 import {OnboardingCurrencyContainer} from '../containers/onboarding/OnboardingCurrencyContainer';
@@ -48,6 +61,24 @@ export function RootNavigator(): ReactElement {
               name="FixedCostForm"
               component={FixedCostFormContainer}
             />
+            <Stack.Screen name="DayDetail" component={DayDetailContainer} />
+            <Stack.Screen name="Search" component={SearchContainer} />
+            <Stack.Screen
+              name="CategoryDetail"
+              component={CategoryDetailContainer}
+            />
+            <Stack.Screen name="Timeline" component={TimelineContainer} />
+            <Stack.Screen name="Categories" component={CategoriesContainer} />
+            <Stack.Screen
+              name="CategoryForm"
+              component={CategoryFormContainer}
+            />
+            <Stack.Screen name="Currency" component={CurrencyContainer} />
+            <Stack.Screen name="Privacy" component={PrivacyContainer} />
+            <Stack.Screen name="Backup" component={BackupContainer} />
+            <Stack.Screen name="CsvExport" component={CsvExportContainer} />
+            <Stack.Screen name="Membership" component={MembershipContainer} />
+            <Stack.Screen name="ReceiptScan" component={ReceiptScanContainer} />
             <Stack.Group screenOptions={createSheetOptions(colors, height)}>
               <Stack.Screen name="QuickEntry" component={QuickEntryContainer} />
               <Stack.Screen
@@ -65,6 +96,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="OnboardingIncome"
               component={OnboardingIncomeContainer}
+            />
+            <Stack.Screen
+              name="OnboardingRestore"
+              component={OnboardingRestoreContainer}
             />
           </>
         )}

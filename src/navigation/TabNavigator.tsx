@@ -4,6 +4,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {type TabItem, TabBar} from '../components/navigation/TabBar';
+import {CalendarContainer} from '../containers/calendar/CalendarContainer';
+import {ReportContainer} from '../containers/report/ReportContainer';
+import {SettingsContainer} from '../containers/settings/SettingsContainer';
 import {HomeContainer} from '../containers/home/HomeContainer';
 import {useAmountFormat} from '../contexts/FormatContext';
 import type {TabParamList} from './routes';
@@ -35,7 +38,10 @@ export function TabNavigator(): ReactElement {
       {/* A hidden tab keeps its last figures, which a new scale would misread. */}
       <Tab.Group navigationKey={`${minorDigits}/${storedMinorDigits}`}>
         <Tab.Screen name="Home" component={HomeContainer} />
+        <Tab.Screen name="Calendar" component={CalendarContainer} />
+        <Tab.Screen name="Report" component={ReportContainer} />
       </Tab.Group>
+      <Tab.Screen name="Settings" component={SettingsContainer} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,16 @@
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {iosConnectivity} from './connectivity/iosConnectivity';
+import {iosBilling} from './billing/iosBilling';
+import {iosFileSharing} from './fileSharing/iosFileSharing';
+import {iosTextRecognizer} from './textRecognizer/iosTextRecognizer';
+import {iosPhotoPicker} from './photoPicker/iosPhotoPicker';
+import {iosCameraPermission} from './camera/iosCameraPermission';
+import {iosSystemSettings} from './systemSettings/iosSystemSettings';
+import {iosTemporaryFiles} from './temporaryFiles/iosTemporaryFiles';
+import {iosBiometrics} from './biometrics/iosBiometrics';
+import {iosBackupStorage} from './backup/iosBackupStorage';
+import {iosLocalBackupStorage} from './backup/iosLocalBackupStorage';
+import {IosCamera} from './camera/IosCamera';
 import {iosClock} from './clock/iosClock';
 import {openIosSqlConnection} from './database/iosSqlConnection';
 import {IosDatePicker} from './datePicker/IosDatePicker';
@@ -15,7 +27,19 @@ export function createIosServices(): Services {
     clock: iosClock,
     region: iosRegion,
     haptics: iosHaptics,
+    connectivity: iosConnectivity,
+    billing: iosBilling,
+    backupStorage: iosBackupStorage,
+    localBackupStorage: iosLocalBackupStorage,
+    fileSharing: iosFileSharing,
+    textRecognizer: iosTextRecognizer,
+    photoPicker: iosPhotoPicker,
+    cameraPermission: iosCameraPermission,
+    systemSettings: iosSystemSettings,
+    temporaryFiles: iosTemporaryFiles,
+    biometrics: iosBiometrics,
     SafeAreaProvider,
+    Camera: IosCamera,
     DatePicker: IosDatePicker,
     Gradient: IosGradient,
   };

@@ -1,7 +1,15 @@
+import {useEntitlementSync} from '../membership/useEntitlementSync';
+import {useAutoBackup} from '../backup/useAutoBackup';
+import {useExportCleanup} from '../export/useExportCleanup';
+import {useScanImageCleanup} from '../scan/useScanImageCleanup';
 import {useDeviceSync} from './useDeviceSync';
 
 /** Runs what happens at launch and on foreground. Its renders touch no screen. */
 export function LifecycleEffects(): null {
   useDeviceSync();
+  useEntitlementSync();
+  useAutoBackup();
+  useExportCleanup();
+  useScanImageCleanup();
   return null;
 }

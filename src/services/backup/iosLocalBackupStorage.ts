@@ -1,0 +1,3 @@
+import type {BackupStorage} from './backupStorage';
+
+export const iosLocalBackupStorage: BackupStorage = {};

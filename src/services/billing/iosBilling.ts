@@ -1,0 +1,3 @@
+import type {BillingService} from './billingService';
+
+export const iosBilling: BillingService = {};

@@ -1,0 +1,3 @@
+export function IosCamera(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type {CameraPermission} from './cameraPermission';
+
+export const iosCameraPermission: CameraPermission = {};

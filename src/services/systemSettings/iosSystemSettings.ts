@@ -1,0 +1,3 @@
+import type {SystemSettings} from './systemSettings';
+
+export const iosSystemSettings: SystemSettings = {};

@@ -1,0 +1,3 @@
+import type {TemporaryFiles} from './temporaryFiles';
+
+export const iosTemporaryFiles: TemporaryFiles = {};
