@@ -5,6 +5,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {backupSlice, type BackupState} from './backupSlice';
 import {databaseApi} from './databaseApi';
 import {serviceApi} from './serviceApi';
 import {createSessionReducer, type SessionState} from './sessionSlice';
@@ -12,6 +13,7 @@ import type {StoreContext} from './storeContext';
 import {type Toast, toastSlice} from './toastSlice';
 
 export interface RootState {
+  backup: BackupState;
   databaseApi: ReturnType<typeof databaseApi.reducer>;
   serviceApi: ReturnType<typeof serviceApi.reducer>;
   session: SessionState;
@@ -33,6 +35,7 @@ export function createAppStore(
 ): AppStore {
   return configureStore({
     reducer: {
+      backup: backupSlice.reducer,
       databaseApi: databaseApi.reducer,
       serviceApi: serviceApi.reducer,
       session: createSessionReducer(session),
