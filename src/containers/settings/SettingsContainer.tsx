@@ -1,6 +1,54 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import {useServices} from '../../contexts/ServicesContext';
+import type {LocalDate} from '../../domain/dates/localDate';
+import {
+  convertToLocalDateTime,
+  getZonedInstant,
+} from '../../domain/dates/localTime';
+import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+import {usePreference, useSetting, useTier, useToday} from '../../store/hooks';
+import {
+  useGetFixedCostsQuery,
+  useGetIncomeSourcesQuery,
+} from '../../store/recurringItemsApi';
+import {useUpdatePreferencesMutation} from '../../store/settingsApi';
+import {useFailureToast} from '../shared/useFailureToast';
+
+function useLastBackupDate(): LocalDate | null {
+  const {clock} = useServices();
+  const lastBackupAt = useSetting('lastBackupAt');
+  return lastBackupAt === null
+    ? null
+    : convertToLocalDateTime(getZonedInstant(lastBackupAt, clock)).localDate;
+}
 
 export function SettingsContainer(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const navigation = useNavigation();
+  const queryOptions = {skip: !useIsFocused()};
+  const incomeSources = useGetIncomeSourcesQuery(undefined, queryOptions);
+  const fixedCosts = useGetFixedCostsQuery(undefined, queryOptions);
+  const tier = useTier();
+  const currencyCode = useSetting('currencyCode');
+  const today = useToday();
+  const lastBackupDate = useLastBackupDate();
+  const theme = usePreference('theme');
+  const [updatePreferences] = useUpdatePreferencesMutation();
+  const reportFailure = useFailureToast();
+
+  return (
+    <SettingsScreen
+      tier={tier}
+      incomeSources={incomeSources.data}
+      fixedCosts={fixedCosts.data}
+      currencyCode={currencyCode}
+      today={today}
+      lastBackupDate={lastBackupDate}
+      theme={theme}
+      onChangeTheme={nextTheme =>
+        reportFailure(updatePreferences({theme: nextTheme}))
+      }
+      onOpen={destination => navigation.navigate(destination)}
+    />
+  );
 }

@@ -1,0 +1,137 @@
+import type {ReactElement} from 'react';
+import {MembershipCard} from '../../components/settings/MembershipCard';
+import {ThemeRow} from '../../components/settings/ThemeRow';
+import {ListGroup} from '../../components/ui/ListGroup';
+import {ListRow} from '../../components/ui/ListRow';
+import {Screen} from '../../components/ui/Screen';
+import {ScrollBody} from '../../components/ui/ScrollBody';
+import {Text} from '../../components/ui/Text';
+import {APP_VERSION} from '../../data/appVersion';
+import {formatRelativeDate} from '../../domain/dates/formatDate';
+import type {LocalDate} from '../../domain/dates/localDate';
+import {
+  type Feature,
+  FEATURE_TIERS,
+  hasFeature,
+  type Tier,
+  TIER_NAMES,
+} from '../../domain/membership/tiers';
+import {
+  isItemActive,
+  type RecurringItem,
+} from '../../domain/recurring/recurringItem';
+import type {ThemePreference} from '../../domain/settings';
+
+type SettingsDestination =
+  | 'Membership'
+  | 'IncomeSources'
+  | 'FixedCosts'
+  | 'Categories'
+  | 'Currency'
+  | 'Backup'
+  | 'CsvExport'
+  | 'Privacy';
+
+interface SettingsScreenProps {
+  tier: Tier;
+  /** Both lists are undefined until read. Their own screens report a failed read. */
+  incomeSources: readonly RecurringItem[] | undefined;
+  fixedCosts: readonly RecurringItem[] | undefined;
+  currencyCode: string;
+  today: LocalDate;
+  lastBackupDate: LocalDate | null;
+  theme: ThemePreference;
+  onChangeTheme(theme: ThemePreference): void;
+  onOpen(destination: SettingsDestination): void;
+}
+
+function formatActiveCount(items: readonly RecurringItem[]): string {
+  return items.length === 0
+    ? 'None'
+    : `${items.filter(isItemActive).length} active`;
+}
+
+/** Returns the name of the tier that unlocks feature, or undefined if tier has it. */
+function getTierBadge(tier: Tier, feature: Feature): string | undefined {
+  return hasFeature(tier, feature)
+    ? undefined
+    : TIER_NAMES[FEATURE_TIERS[feature]];
+}
+
+export function SettingsScreen({
+  tier,
+  incomeSources,
+  fixedCosts,
+  currencyCode,
+  today,
+  lastBackupDate,
+  theme,
+  onChangeTheme,
+  onOpen,
+}: SettingsScreenProps): ReactElement {
+  const lastBackupText = lastBackupDate
+    ? formatRelativeDate(lastBackupDate, today)
+    : 'None yet';
+  return (
+    <Screen
+      title="Settings"
+      subtitle="No account. No tracking."
+      headerContent={
+        <MembershipCard tier={tier} onPress={() => onOpen('Membership')} />
+      }>
+      <ScrollBody>
+        <ListGroup title="Money">
+          <ListRow
+            icon="briefcase"
+            title="Income sources"
+            value={incomeSources && formatActiveCount(incomeSources)}
+            onPress={() => onOpen('IncomeSources')}
+          />
+          <ListRow
+            icon="repeat"
+            title="Fixed costs"
+            value={fixedCosts && formatActiveCount(fixedCosts)}
+            onPress={() => onOpen('FixedCosts')}
+          />
+          <ListRow
+            icon="grid"
+            title="Categories"
+            onPress={() => onOpen('Categories')}
+          />
+          <ListRow
+            icon="dollar-sign"
+            title="Currency"
+            value={currencyCode}
+            onPress={() => onOpen('Currency')}
+          />
+        </ListGroup>
+        <ListGroup title="Your data">
+          <ListRow
+            icon="cloud"
+            title="iCloud backup"
+            value={hasFeature(tier, 'backup') ? lastBackupText : undefined}
+            badge={getTierBadge(tier, 'backup')}
+            onPress={() => onOpen('Backup')}
+          />
+          <ListRow
+            icon="share"
+            title="Export CSV"
+            badge={getTierBadge(tier, 'csvExport')}
+            onPress={() => onOpen('CsvExport')}
+          />
+        </ListGroup>
+        <ListGroup title="App">
+          <ThemeRow value={theme} onChange={onChangeTheme} />
+          <ListRow
+            icon="shield"
+            title="Privacy"
+            onPress={() => onOpen('Privacy')}
+          />
+        </ListGroup>
+        <Text variant="caption" color="secondaryText" align="center">
+          Greenby {APP_VERSION}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}
