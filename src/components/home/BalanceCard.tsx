@@ -62,7 +62,10 @@ export function BalanceCard({
             {
               label: 'Earned',
               amountMinor: snapshot.earnedMinor,
-              liveValue: <EarnedFigure live={live} />,
+              liveValue:
+                day.windows.length > 0 ? (
+                  <EarnedFigure live={live} />
+                ) : undefined,
             },
             {label: 'Extra', amountMinor: day.extraIncomeMinor},
             {label: 'Spent', amountMinor: day.spentMinor},

@@ -9,7 +9,7 @@ import {Text} from '../ui/Text';
 const APPEARANCES = {
   earning: {icon: 'trending-up', color: 'headerPositive'},
   recovery: {icon: 'clock', color: 'headerNegative'},
-  idle: {icon: 'pause-circle', color: 'headerLabel'},
+  idle: {icon: 'moon', color: 'headerLabel'},
 } as const;
 
 interface StatusPillProps {

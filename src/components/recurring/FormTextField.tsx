@@ -14,6 +14,7 @@ export function FormTextField({
   name,
   findError,
   onChangeText,
+  onBlur,
   ...inputProps
 }: FormTextFieldProps): ReactElement {
   const {field, fieldState} = useController<RecurringFormValues, typeof name>({
@@ -31,7 +32,10 @@ export function FormTextField({
           onChangeText?.(text);
           field.onChange(text);
         }}
-        onBlur={field.onBlur}
+        onBlur={() => {
+          onBlur?.();
+          field.onBlur();
+        }}
       />
     </FormField>
   );

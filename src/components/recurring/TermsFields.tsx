@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
+import {formatMagnitude} from '../../domain/money/formatAmount';
 import {describeAmountError} from '../../domain/money/parseAmount';
 import {CYCLES, MAX_CUSTOM_DAYS} from '../../domain/recurring/cycle';
 import {CYCLE_NAMES} from '../../domain/recurring/describeTerms';
@@ -33,13 +34,20 @@ export function TermsFields({
   cycleLabel,
 }: TermsFieldsProps): ReactElement {
   const format = useAmountFormat();
-  const {setValue} = useFormContext<RecurringFormValues>();
+  const {getValues, setValue} = useFormContext<RecurringFormValues>();
   const {field: cycleField} = useController<RecurringFormValues, 'cycle'>({
     name: 'cycle',
   });
   const symbol = (
     <Text color="secondaryText">{(format.prefix + format.suffix).trim()}</Text>
   );
+
+  function groupAmountDigits(): void {
+    const {amountMinor} = parseFormAmount(getValues(), format);
+    if (amountMinor !== null) {
+      setValue('amountText', formatMagnitude(amountMinor, format));
+    }
+  }
 
   return (
     <>
@@ -60,6 +68,8 @@ export function TermsFields({
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         leading={format.prefix !== '' && symbol}
         trailing={format.suffix !== '' && symbol}
+        selectTextOnFocus
+        onBlur={groupAmountDigits}
         onChangeText={() => setValue('storedAmountMinor', null)}
         findError={values => {
           const {error} = parseFormAmount(values, format);

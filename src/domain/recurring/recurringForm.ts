@@ -1,6 +1,6 @@
 import type {LocalDate} from '../dates/localDate';
 import type {AmountFormat} from '../money/amountFormat';
-import {convertToKeypadText} from '../money/amountKeypad';
+import {formatMagnitude} from '../money/formatAmount';
 import {parseAmount, type ParsedAmount} from '../money/parseAmount';
 import {type Cycle, type CycleTerms, isValidCustomDays} from './cycle';
 import {
@@ -47,7 +47,7 @@ export function createRecurringFormValues(
   const {amountMinor, cycle, customDays} = getLastPeriod(item.periods);
   return {
     name: item.name,
-    amountText: convertToKeypadText(amountMinor, format),
+    amountText: formatMagnitude(amountMinor, format),
     storedAmountMinor: amountMinor,
     cycle,
     customDaysText: String(customDays ?? ''),

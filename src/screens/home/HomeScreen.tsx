@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {BalanceCardSkeleton} from '../../components/home/BalanceCardSkeleton';
 import {HomeContent} from '../../components/home/HomeContent';
 import type {HomeActions} from '../../components/home/homeActions';
 import {IconButton} from '../../components/ui/IconButton';
@@ -53,7 +54,9 @@ export function HomeScreen({
 
   if (summary.isError || !summary.data) {
     return (
-      <Screen {...header}>
+      <Screen
+        {...header}
+        headerContent={!summary.isError && <BalanceCardSkeleton />}>
         <ScrollBody>
           <LoadableView loadable={summary}>{() => null}</LoadableView>
         </ScrollBody>
