@@ -4,7 +4,7 @@ import {getAnimatedStyle, isSharedValue} from 'react-native-reanimated';
 /** Returns the text that the frame callback last gave the balance figure. */
 export function getBalanceText(): string {
   const [textNode] = screen
-    .getByTestId('balance-amount')
+    .getByTestId('balance-amount', {includeHiddenElements: true})
     .findAll(node => isSharedValue(node.props.children));
   return textNode.props.children.get();
 }
