@@ -2,14 +2,17 @@ import type {StoreEntitlements} from '../../domain/membership/entitlement';
 import type {ProductPrices} from '../../domain/membership/products';
 
 /** `cancelled` means that the user closed the payment or sign-in sheet. */
-export type BillingErrorCode =
-  | 'cancelled'
-  | 'offline'
-  | 'timeout'
-  | 'paymentsRestricted'
-  | 'productUnavailable'
-  | 'verificationFailed'
-  | 'storeRefused';
+export const BILLING_ERROR_CODES = [
+  'cancelled',
+  'offline',
+  'timeout',
+  'paymentsRestricted',
+  'productUnavailable',
+  'verificationFailed',
+  'storeRefused',
+] as const;
+
+export type BillingErrorCode = (typeof BILLING_ERROR_CODES)[number];
 
 /** A deferred purchase waits for approval, such as Ask to Buy. */
 export type PurchaseOutcome = 'purchased' | 'deferred';

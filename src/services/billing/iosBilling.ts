@@ -22,7 +22,7 @@ import type {
   PurchaseOutcome,
 } from './billingService';
 
-const BILLING_ERROR_CODES: Partial<Record<string, BillingErrorCode>> = {
+const ERROR_CODE_MAP: Partial<Record<string, BillingErrorCode>> = {
   [ErrorCode.UserCancelled]: 'cancelled',
   [ErrorCode.NetworkError]: 'offline',
   [ErrorCode.ServiceTimeout]: 'timeout',
@@ -39,7 +39,7 @@ function convertToBillingError(
   // getAvailablePurchases rethrows the native error, whose code is JSON in its message.
   const storeCode = error.code ?? parseErrorStringToJsonObj(error).code;
   return new AppError(
-    BILLING_ERROR_CODES[storeCode] ?? 'storeRefused',
+    ERROR_CODE_MAP[storeCode] ?? 'storeRefused',
     `StoreKit failed with code ${storeCode}: ${error.message}`,
   );
 }

@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../contexts/ThemeContext';
+import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+import {formatCount} from '../../domain/text';
+import {spacing} from '../../styles/layout';
+import {AmountText} from '../ui/AmountText';
+import {Card} from '../ui/Card';
+import {FittedText} from '../ui/FittedText';
+import {IconCircle} from '../ui/IconCircle';
+import {Text} from '../ui/Text';
+
+interface ExportFileCardProps {
+  fileName: string;
+  totals: EntryTotals;
+}
+
+export function ExportFileCard({
+  fileName,
+  totals,
+}: ExportFileCardProps): ReactElement {
+  const styles = useStyles();
+  const totalRows = [
+    {label: 'Expenses', amountMinor: totals.expenseMinor},
+    {label: 'Extra income', amountMinor: totals.extraIncomeMinor},
+  ];
+  return (
+    <Card>
+      <View style={styles.file}>
+        <IconCircle icon="file-text" size={56} />
+        <View style={styles.fileTexts}>
+          <FittedText variant="figure">
+            {formatCount(totals.entryCount, 'entry', 'entries')}
+          </FittedText>
+          <Text variant="secondary" color="secondaryText">
+            {fileName}
+          </Text>
+        </View>
+      </View>
+      {totalRows.map(({label, amountMinor}) => (
+        <View key={label} accessible style={styles.total}>
+          <Text variant="secondary" color="secondaryText">
+            {label}
+          </Text>
+          <AmountText amountMinor={amountMinor} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  file: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  fileTexts: {flex: 1},
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+}));

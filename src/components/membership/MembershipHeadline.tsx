@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Tier} from '../../domain/membership/tiers';
+import {SHORT_SCREEN_HEIGHT, spacing} from '../../styles/layout';
+import {Text} from '../ui/Text';
+
+const OFFER_HEADLINE = {
+  sentences: ['Pay once.', 'Keep it for life.'],
+  caption: 'The live bar, calendar and reports are always free.',
+};
+
+const OWNER_HEADLINE = {
+  sentences: ['Pro is yours.', 'For life.'],
+  caption: 'Everything is unlocked. Thank you!',
+};
+
+export function MembershipHeadline({tier}: {tier: Tier}): ReactElement {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const {sentences, caption} =
+    tier === 'tier2' ? OWNER_HEADLINE : OFFER_HEADLINE;
+  return (
+    <View style={styles.headline}>
+      <Text
+        variant={isShortScreen ? 'section' : 'figure'}
+        color="onPrimary"
+        isCompact>
+        {sentences.join(isShortScreen ? ' ' : '\n')}
+      </Text>
+      <Text variant="secondary" color="headerSecondaryText" isCompact>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: {gap: spacing.xs},
+});

@@ -1,0 +1,91 @@
+import type {ReactElement} from 'react';
+import {ExportFileCard} from '../../components/export/ExportFileCard';
+import {
+  ExportFooter,
+  type ExportFooterProps,
+} from '../../components/export/ExportFooter';
+import {ExportPeriodPicker} from '../../components/export/ExportPeriodPicker';
+import {ListGroup} from '../../components/ui/ListGroup';
+import {ListRow} from '../../components/ui/ListRow';
+import {type Loadable, LoadableView} from '../../components/ui/LoadableView';
+import {Screen} from '../../components/ui/Screen';
+import {ScrollBody} from '../../components/ui/ScrollBody';
+import {StateMessage} from '../../components/ui/StateMessage';
+import type {LocalDate} from '../../domain/dates/localDate';
+import {
+  type ExportPeriod,
+  type ExportScope,
+  getExportFileName,
+} from '../../domain/export/exportPeriod';
+import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+
+const EMPTY_MESSAGES: Record<ExportScope, string> = {
+  all: 'Add an expense or some extra income, then come back.',
+  year: 'This year has no entries. Choose another one.',
+  month: 'This month has no entries. Choose another one.',
+};
+
+interface CsvExportScreenProps extends Omit<ExportFooterProps, 'entryCount'> {
+  period: ExportPeriod;
+  today: LocalDate;
+  totals: Loadable<EntryTotals>;
+  onChangePeriod(period: ExportPeriod): void;
+  onBack(): void;
+}
+
+export function CsvExportScreen({
+  period,
+  today,
+  totals,
+  onChangePeriod,
+  onBack,
+  ...footerProps
+}: CsvExportScreenProps): ReactElement {
+  return (
+    <Screen
+      title="Export CSV"
+      onBack={onBack}
+      footer={
+        <ExportFooter
+          {...footerProps}
+          entryCount={totals.data?.entryCount ?? 0}
+        />
+      }>
+      <ScrollBody>
+        <ExportPeriodPicker
+          period={period}
+          today={today}
+          onChange={onChangePeriod}
+        />
+        <LoadableView loadable={totals}>
+          {data =>
+            data.entryCount === 0 ? (
+              <StateMessage
+                icon="inbox"
+                title="Nothing to export"
+                message={EMPTY_MESSAGES[period.scope]}
+              />
+            ) : (
+              <ExportFileCard
+                fileName={getExportFileName(period)}
+                totals={data}
+              />
+            )
+          }
+        </LoadableView>
+        <ListGroup title="What’s in the file">
+          <ListRow
+            icon="list"
+            title="Entries only"
+            description="Your expenses and extra income. Income sources and fixed costs aren’t included."
+          />
+          <ListRow
+            icon="columns"
+            title="One row each"
+            description="Date, time, type, category, amount, currency and note, newest first."
+          />
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
