@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import {memo, type ReactElement, useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -25,6 +25,9 @@ const ACCESSIBILITY_ACTIONS = [
   {name: 'delete', label: 'Delete'},
 ];
 
+/** Leaves the screen's left edge to the navigator's back swipe. */
+const SWIPE_HIT_SLOP = {left: -30};
+
 export interface EntryActions {
   onEditEntry(entry: Entry): void;
   onDeleteEntry(entry: Entry): void;
@@ -33,14 +36,17 @@ export interface EntryActions {
 interface EntryRowProps extends EntryActions {
   entry: Entry;
   category: Category;
+  /** Lets the list close the row that was open before. */
+  onSwipeStart?(row: SwipeableMethods | null): void;
 }
 
-/** A tap or a swipe to the right edits; a swipe to the left offers Delete. */
-export function EntryRow({
+/** A tap edits. A swipe to the right offers Edit, and one to the left Delete. */
+export const EntryRow = memo(function EntryRowContent({
   entry,
   category,
   onEditEntry,
   onDeleteEntry,
+  onSwipeStart,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
   const format = useAmountFormat();
@@ -62,6 +68,8 @@ export function EntryRow({
     <View style={styles.card}>
       <Swipeable
         ref={swipeable}
+        hitSlop={SWIPE_HIT_SLOP}
+        onSwipeableOpenStartDrag={() => onSwipeStart?.(swipeable.current)}
         overshootLeft={false}
         overshootRight={false}
         containerStyle={styles.clip}
@@ -97,7 +105,7 @@ export function EntryRow({
       </Swipeable>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   card: {

@@ -1,6 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatDayHeading} from '../../domain/dates/formatDate';
 import type {LocalDate} from '../../domain/dates/localDate';
@@ -17,6 +25,7 @@ export interface PagedEntries extends EntryActions {
   entries: Loadable<Entry[]>;
   categories: readonly Category[];
   today: LocalDate;
+  isFetching: boolean;
   onLoadMore(): void;
 }
 
@@ -24,10 +33,18 @@ interface PagedEntryListProps {
   pagedEntries: PagedEntries;
   /** Scrolls with the list, above the first day. */
   header?: ReactElement;
+  /** Scrolls with the list, below the last entry. */
+  footer?: ReactElement;
   emptyState: ReactNode;
+  hasDayHeadings?: boolean;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
 }
 
-function insertDayHeadings(entries: readonly Entry[]): (Entry | LocalDate)[] {
+/** A date is the heading of the entries that follow it. */
+type ListItem = Entry | LocalDate;
+
+function insertDayHeadings(entries: readonly Entry[]): ListItem[] {
   return entries.flatMap((entry, index) =>
     entry.localDate === entries[index - 1]?.localDate
       ? [entry]
@@ -39,16 +56,33 @@ function insertDayHeadings(entries: readonly Entry[]): (Entry | LocalDate)[] {
 export function PagedEntryList({
   pagedEntries,
   header,
+  footer,
   emptyState,
+  hasDayHeadings = true,
+  scrollResetKey,
 }: PagedEntryListProps): ReactElement {
-  const {entries, categories, today, onLoadMore, ...actions} = pagedEntries;
+  const {entries, categories, today, onLoadMore, onEditEntry, onDeleteEntry} =
+    pagedEntries;
   const insets = useSafeAreaInsets();
-  const items = useMemo(
-    () => insertDayHeadings(entries.data ?? []),
-    [entries.data],
-  );
+  const items = useMemo(() => {
+    const loadedEntries = entries.data ?? [];
+    return hasDayHeadings ? insertDayHeadings(loadedEntries) : loadedEntries;
+  }, [entries.data, hasDayHeadings]);
 
-  function renderItem({item}: {item: Entry | LocalDate}): ReactElement {
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop({animated: false});
+  }, [scrollResetKey]);
+
+  const openRow = useRef<SwipeableMethods | null>(null);
+  const closePreviousRow = useCallback((row: SwipeableMethods | null) => {
+    if (openRow.current !== row) {
+      openRow.current?.close();
+      openRow.current = row;
+    }
+  }, []);
+
+  function renderItem({item}: {item: ListItem}): ReactElement {
     if (typeof item === 'string') {
       return (
         <Text
@@ -63,13 +97,22 @@ export function PagedEntryList({
     const category = findCategory(categories, item.categoryId);
     return (
       <View style={styles.row}>
-        {category && <EntryRow entry={item} category={category} {...actions} />}
+        {category && (
+          <EntryRow
+            entry={item}
+            category={category}
+            onEditEntry={onEditEntry}
+            onDeleteEntry={onDeleteEntry}
+            onSwipeStart={closePreviousRow}
+          />
+        )}
       </View>
     );
   }
 
   return (
-    <FlashList
+    <FlashList<ListItem>
+      ref={list}
       data={entries.isError ? [] : items}
       renderItem={renderItem}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
@@ -78,9 +121,10 @@ export function PagedEntryList({
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{disabled: true}}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={
         <View style={styles.state}>
           <LoadableView loadable={entries}>{() => emptyState}</LoadableView>

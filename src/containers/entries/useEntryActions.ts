@@ -1,24 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
 import type {EntryActions} from '../../components/entries/EntryRow';
 import {useApplyEntryChangeMutation} from '../../store/entriesApi';
 import {useAppDispatch} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
 
+/** The actions keep their identity, so that memoised rows skip a list's renders. */
 export function useEntryActions(): EntryActions {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [applyEntryChange] = useApplyEntryChangeMutation();
-  return {
-    onEditEntry: entry => navigation.navigate('EntryDetail', {entry}),
-    async onDeleteEntry(entry) {
-      const {data: undoChange} = await applyEntryChange({
-        savedEntries: [],
-        deletedIds: [entry.id],
-      });
-      const message = undoChange
-        ? 'Entry deleted'
-        : 'Couldn’t delete the entry. Try again.';
-      dispatch(showToast({message, undoChange}));
-    },
-  };
+  return useMemo<EntryActions>(
+    () => ({
+      onEditEntry: entry => navigation.navigate('EntryDetail', {entry}),
+      async onDeleteEntry(entry) {
+        const {data: undoChange} = await applyEntryChange({
+          savedEntries: [],
+          deletedIds: [entry.id],
+        });
+        const message = undoChange
+          ? 'Entry deleted'
+          : 'Couldn’t delete the entry. Try again.';
+        dispatch(showToast({message, undoChange}));
+      },
+    }),
+    [applyEntryChange, dispatch, navigation],
+  );
 }

@@ -21,6 +21,7 @@ export function usePagedEntries(
     entries: {data: entries, isError, refetch},
     categories: useCategories(),
     today: useToday(),
+    isFetching,
     onLoadMore() {
       if (hasNextPage && !isFetching) {
         fetchNextPage();
