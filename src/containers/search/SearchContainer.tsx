@@ -1,6 +1,25 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {isSearchQueryEmpty} from '../../domain/entries/parseSearchQuery';
+import {SearchScreen} from '../../screens/search/SearchScreen';
+import {SearchResultsContainer} from './SearchResultsContainer';
 
 export function SearchContainer(): ReactElement {
-  return <Screen title="Search">{null}</Screen>;
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  return (
+    <SearchScreen
+      query={query}
+      results={
+        isSearchQueryEmpty(query) ? null : (
+          <SearchResultsContainer
+            query={query}
+            onClearQuery={() => setQuery('')}
+          />
+        )
+      }
+      onChangeQuery={setQuery}
+      onBack={navigation.goBack}
+    />
+  );
 }

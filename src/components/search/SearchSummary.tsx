@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAmountFormat} from '../../contexts/FormatContext';
+import {
+  formatAmount,
+  formatSignedAmount,
+} from '../../domain/money/formatAmount';
+import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+import {formatCount} from '../../domain/text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {spacing} from '../../styles/layout';
+import {AmountText} from '../ui/AmountText';
+import {Card} from '../ui/Card';
+import {Text} from '../ui/Text';
+
+/** The count and total of all matches, including pages that are not loaded. */
+export function SearchSummary({totals}: {totals: EntryTotals}): ReactElement {
+  const format = useAmountFormat();
+  const {entryCount, expenseMinor, extraIncomeMinor} = totals;
+  const totalMinor = extraIncomeMinor - expenseMinor;
+  const countText = formatCount(entryCount, 'match', 'matches');
+  const label = `${countText}, total ${formatSignedAmount(totalMinor, format)}`;
+  useAnnouncement(label);
+  return (
+    <Card style={styles.card}>
+      <View accessible role="group" aria-label={label}>
+        <Text variant="label" color="secondaryText">
+          {countText}
+        </Text>
+        <AmountText
+          variant="figure"
+          amountMinor={totalMinor}
+          isSigned
+          isFitted
+        />
+      </View>
+      {expenseMinor > 0 && extraIncomeMinor > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {`${formatAmount(expenseMinor, format)} spent · ${formatAmount(extraIncomeMinor, format)} extra income`}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0, marginTop: spacing.lg, paddingVertical: spacing.md},
+});
