@@ -1,6 +1,27 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import {getDayRange} from '../../domain/dates/localDate';
+import type {RootScreenProps} from '../../navigation/routes';
+import {DayDetailScreen} from '../../screens/calendar/DayDetailScreen';
+import {usePagedEntries} from '../entries/usePagedEntries';
+import {combineFailures} from '../shared/combineFailures';
+import {useLedgerSlice} from '../shared/useLedgerSlice';
 
-export function DayDetailContainer(): ReactElement {
-  return <Screen title="DayDetail">{null}</Screen>;
+export function DayDetailContainer({
+  navigation,
+  route,
+}: RootScreenProps<'DayDetail'>): ReactElement {
+  const {date} = route.params;
+  const range = getDayRange(date);
+  const ledger = useLedgerSlice(range);
+  const pagedEntries = usePagedEntries({range});
+  return (
+    <DayDetailScreen
+      date={date}
+      ledger={combineFailures(ledger, pagedEntries.entries)}
+      pagedEntries={pagedEntries}
+      onAddEntry={() => navigation.navigate('QuickEntry', {localDate: date})}
+      onOpenFixedCosts={() => navigation.navigate('FixedCosts')}
+      onBack={navigation.goBack}
+    />
+  );
 }

@@ -1,0 +1,120 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {DayAccruals} from '../../components/calendar/DayAccruals';
+import {DayBalanceCard} from '../../components/calendar/DayBalanceCard';
+import {
+  type PagedEntries,
+  PagedEntryList,
+} from '../../components/entries/PagedEntryList';
+import {Button} from '../../components/ui/Button';
+import {type Loadable, LoadableView} from '../../components/ui/LoadableView';
+import {Notice} from '../../components/ui/Notice';
+import {Screen} from '../../components/ui/Screen';
+import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
+import {ScrollBody} from '../../components/ui/ScrollBody';
+import {SectionHeader} from '../../components/ui/SectionHeader';
+import {StateMessage} from '../../components/ui/StateMessage';
+import {formatEntryCount} from '../../domain/calendar/describeDays';
+import {formatDate} from '../../domain/dates/formatDate';
+import {getYear, type LocalDate} from '../../domain/dates/localDate';
+import {summarizeDay} from '../../domain/reports/daySummary';
+import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import {spacing} from '../../styles/layout';
+
+/** The longest title that stays on one line on a 375 pt screen. */
+const MAX_TITLE_LENGTH = 21;
+
+interface DayDetailScreenProps {
+  date: LocalDate;
+  /** Covers only date. */
+  ledger: Loadable<LedgerSlice>;
+  pagedEntries: PagedEntries;
+  onAddEntry(): void;
+  onOpenFixedCosts(): void;
+  onBack(): void;
+}
+
+function formatTitle(date: LocalDate): string {
+  const title = formatDate(date, 'weekdayDayMonth');
+  return title.length > MAX_TITLE_LENGTH
+    ? formatDate(date, 'shortWeekdayDayMonth')
+    : title;
+}
+
+export function DayDetailScreen({
+  date,
+  ledger,
+  pagedEntries,
+  onAddEntry,
+  onOpenFixedCosts,
+  onBack,
+}: DayDetailScreenProps): ReactElement {
+  const year = getYear(date);
+  const header: ScreenHeaderProps = {
+    title: formatTitle(date),
+    subtitle: year === getYear(pagedEntries.today) ? undefined : String(year),
+    onBack,
+  };
+
+  if (ledger.isError || !ledger.data) {
+    return (
+      <Screen {...header}>
+        <ScrollBody>
+          <LoadableView loadable={ledger}>{() => null}</LoadableView>
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const day = summarizeDay(ledger.data, date);
+  const isFuture = day.status === 'future';
+  return (
+    <Screen
+      {...header}
+      headerContent={<DayBalanceCard day={day} />}
+      footer={
+        !isFuture && (
+          <Button label="Add entry to this day" onPress={onAddEntry} />
+        )
+      }>
+      <PagedEntryList
+        pagedEntries={pagedEntries}
+        hasDayHeadings={false}
+        header={
+          day.entryCount > 0 ? (
+            <View style={styles.listHeader}>
+              {isFuture && (
+                <Notice message="This day hasn’t started where you are now. Its earnings count once it does." />
+              )}
+              <SectionHeader title={formatEntryCount(day.entryCount)} />
+            </View>
+          ) : undefined
+        }
+        footer={
+          <DayAccruals
+            ledger={ledger.data}
+            day={day}
+            onOpenFixedCosts={onOpenFixedCosts}
+          />
+        }
+        emptyState={
+          <StateMessage
+            icon="inbox"
+            title={
+              day.status === 'inProgress' ? 'No entries yet' : 'No entries'
+            }
+            message="Spent or received something? Add it below."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: {
+    gap: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});
