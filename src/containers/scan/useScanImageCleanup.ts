@@ -1,1 +1,10 @@
-export function useScanImageCleanup(): void {}
+import {useEffect} from 'react';
+import {useDeleteLeftoverScanImagesMutation} from '../../store/scanApi';
+
+/** At launch, deletes the image of any scan that a crash interrupted. */
+export function useScanImageCleanup(): void {
+  const [deleteLeftoverScanImages] = useDeleteLeftoverScanImagesMutation();
+  useEffect(() => {
+    deleteLeftoverScanImages();
+  }, [deleteLeftoverScanImages]);
+}

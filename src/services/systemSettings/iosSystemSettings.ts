@@ -1,3 +1,6 @@
+import {Linking} from 'react-native';
 import type {SystemSettings} from './systemSettings';
 
-export const iosSystemSettings: SystemSettings = {};
+export const iosSystemSettings: SystemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+};

@@ -1,1 +1,4 @@
-export interface SystemSettings {}
+export interface SystemSettings {
+  /** Opens Greenby's page in the Settings app. */
+  openAppSettings(): Promise<void>;
+}
