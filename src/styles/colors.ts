@@ -20,6 +20,10 @@ export const lightColors = {
   barNegativeEdge: '#FB8A8A',
   chartNeutral: '#94A3B8',
 
+  viewfinderScrim: '#0D0F1CB3',
+  receiptPaper: '#F8FAFC',
+  receiptPrint: '#CBD5E1',
+
   background: '#F8FAFC',
   surface: '#FFFFFF',
   muted: '#F1F5F9',
