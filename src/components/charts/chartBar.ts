@@ -1,5 +1,7 @@
 import {formatDate} from '../../domain/dates/formatDate';
+import type {YearMonth} from '../../domain/dates/localDate';
 import {type DaySummary, isDayTracked} from '../../domain/reports/daySummary';
+import type {RangeSummary} from '../../domain/reports/rangeSummary';
 
 export interface ChartBar {
   key: string;
@@ -20,5 +22,18 @@ export function createDayBar(day: DaySummary, axisLabel?: string): ChartBar {
     amountMinor:
       isDayTracked(day) || day.entryCount > 0 ? day.balanceMinor : null,
     isInProgress: day.status === 'inProgress',
+  };
+}
+
+export function createMonthBar(
+  {month, isEmpty, isInProgress}: RangeSummary & {month: YearMonth},
+  amountMinor: number,
+): ChartBar {
+  return {
+    key: month,
+    name: formatDate(month, 'monthYear'),
+    axisLabel: formatDate(month, 'month').charAt(0),
+    amountMinor: isEmpty ? null : amountMinor,
+    isInProgress,
   };
 }

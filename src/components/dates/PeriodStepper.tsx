@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
-import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {Text} from '../ui/Text';
-import {Touchable} from '../ui/Touchable';
+import {PeriodButton} from './PeriodButton';
 
 interface PeriodStepperProps {
   unit: 'month' | 'year';
@@ -24,11 +22,6 @@ export function PeriodStepper({
   onStep,
   onTitlePress,
 }: PeriodStepperProps): ReactElement {
-  const titleText = (
-    <Text variant="section" isCompact>
-      {title}
-    </Text>
-  );
   return (
     <View style={styles.row}>
       <IconButton
@@ -39,15 +32,11 @@ export function PeriodStepper({
         onPress={() => onStep(-1)}
       />
       {onTitlePress ? (
-        <Touchable
-          label={`${title}, choose a ${unit}`}
-          onPress={onTitlePress}
-          style={styles.title}>
-          {titleText}
-          <Icon name="chevron-down" size={16} color="secondaryText" />
-        </Touchable>
+        <PeriodButton unit={unit} title={title} onPress={onTitlePress} />
       ) : (
-        titleText
+        <Text variant="section" isCompact>
+          {title}
+        </Text>
       )}
       <IconButton
         icon="chevron-right"
@@ -65,12 +54,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-  },
-  title: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
   },
 });

@@ -1,6 +1,53 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {getMonthRange, type YearMonth} from '../../domain/dates/localDate';
+import {type Category, findCategory} from '../../domain/entries/category';
+import type {RootScreenProps} from '../../navigation/routes';
+import {CategoryDetailScreen} from '../../screens/report/CategoryDetailScreen';
+import {useGetCategoryTrendQuery} from '../../store/categoryTrendApi';
+import {useCategories, useToday} from '../../store/hooks';
+import {usePagedEntries} from '../entries/usePagedEntries';
+import {InsightsGate} from './InsightsGate';
 
-export function CategoryDetailContainer(): ReactElement {
-  return <Screen title="CategoryDetail">{null}</Screen>;
+function UnlockedCategoryDetail({
+  category,
+}: {
+  category: Category;
+}): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [selectedMonth, setSelectedMonth] = useState<YearMonth | null>(null);
+  const trend = useGetCategoryTrendQuery({categoryId: category.id, today});
+  const pagedEntries = usePagedEntries(
+    {
+      categoryId: category.id,
+      range: selectedMonth === null ? undefined : getMonthRange(selectedMonth),
+    },
+    // The list is hidden while the trend has failed; one Retry then reloads both.
+    trend.isError,
+  );
+  return (
+    <CategoryDetailScreen
+      category={category}
+      trend={trend}
+      pagedEntries={pagedEntries}
+      selectedMonth={selectedMonth}
+      onSelectMonth={setSelectedMonth}
+      onOpenFixedCosts={() => navigation.navigate('FixedCosts')}
+      onBack={navigation.goBack}
+    />
+  );
+}
+
+export function CategoryDetailContainer({
+  route,
+}: RootScreenProps<'CategoryDetail'>): ReactNode {
+  const category = findCategory(useCategories(), route.params.categoryId);
+  return (
+    category && (
+      <InsightsGate title={category.name}>
+        <UnlockedCategoryDetail category={category} />
+      </InsightsGate>
+    )
+  );
 }

@@ -1,6 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import {TimelineScreen} from '../../screens/report/TimelineScreen';
+import {usePagedEntries} from '../entries/usePagedEntries';
+import {InsightsGate} from './InsightsGate';
+
+function UnlockedTimeline(): ReactElement {
+  const navigation = useNavigation();
+  const pagedEntries = usePagedEntries({});
+  return (
+    <TimelineScreen
+      pagedEntries={pagedEntries}
+      onAddEntry={() => navigation.navigate('QuickEntry')}
+      onBack={navigation.goBack}
+    />
+  );
+}
 
 export function TimelineContainer(): ReactElement {
-  return <Screen title="Timeline">{null}</Screen>;
+  return (
+    <InsightsGate title="Timeline">
+      <UnlockedTimeline />
+    </InsightsGate>
+  );
 }

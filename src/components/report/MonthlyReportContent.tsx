@@ -1,0 +1,68 @@
+import {type ReactElement, useMemo} from 'react';
+import {useAmountFormat} from '../../contexts/FormatContext';
+import {getYearMonth} from '../../domain/dates/localDate';
+import {formatAmount} from '../../domain/money/formatAmount';
+import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import {
+  createMonthlyReport,
+  describeEarnings,
+} from '../../domain/reports/monthlyReport';
+import {MixChart} from '../charts/MixChart';
+import {Card} from '../ui/Card';
+import {CardFootnote} from './CardFootnote';
+import {EmptyReport} from './EmptyReport';
+import {MonthBalanceCard} from './MonthBalanceCard';
+import type {ReportActions} from './reportActions';
+
+interface MonthlyReportContentProps {
+  ledger: LedgerSlice;
+  actions: ReportActions;
+}
+
+export function MonthlyReportContent({
+  ledger,
+  actions,
+}: MonthlyReportContentProps): ReactElement {
+  const format = useAmountFormat();
+  const report = useMemo(() => createMonthlyReport(ledger), [ledger]);
+  if (report.isEmpty) {
+    return (
+      <EmptyReport
+        ledger={ledger}
+        unit="month"
+        actions={actions}
+        onOpenDate={date => actions.onOpenMonth(getYearMonth(date))}
+      />
+    );
+  }
+
+  const earningsText = describeEarnings(report, format);
+  return (
+    <>
+      <MonthBalanceCard report={report} onOpenDay={actions.onOpenDay} />
+      <Card title="Spending">
+        <MixChart
+          slices={report.expenseMix}
+          caption="spent"
+          emptyMessage="Nothing spent this month"
+        />
+        {report.fixedCostMinor > 0 && (
+          <CardFootnote
+            icon="repeat"
+            text={`Includes ${formatAmount(report.fixedCostMinor, format)} of fixed costs.`}
+          />
+        )}
+      </Card>
+      <Card title="Income">
+        <MixChart
+          slices={report.incomeMix}
+          caption="income"
+          emptyMessage="No income this month"
+        />
+        {earningsText !== null && (
+          <CardFootnote icon="info" text={earningsText} />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import {spacing} from '../../styles/layout';
+import {type Loadable, LoadableView} from '../ui/LoadableView';
+
+interface SegmentLayoutProps {
+  /** Stays usable while ledger loads or fails. */
+  picker: ReactNode;
+  ledger: Loadable<LedgerSlice>;
+  children(ledger: LedgerSlice): ReactNode;
+}
+
+/** One segment of the Report tab: a period picker above that period's cards. */
+export function SegmentLayout({
+  picker,
+  ledger,
+  children,
+}: SegmentLayoutProps): ReactElement {
+  return (
+    <>
+      <View style={styles.picker}>{picker}</View>
+      <LoadableView loadable={ledger}>{children}</LoadableView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The picker's touch targets extend into the gutter and the gaps.
+  picker: {marginHorizontal: -spacing.md, marginVertical: -spacing.sm},
+});

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {AnnualSummaryContent} from '../../components/annualSummary/AnnualSummaryContent';
+import {YearPicker} from '../../components/dates/YearPicker';
+import type {ReportActions} from '../../components/report/reportActions';
+import {SegmentLayout} from '../../components/report/SegmentLayout';
+import {getYear, getYearRange} from '../../domain/dates/localDate';
+import {useToday} from '../../store/hooks';
+import {useLedgerSlice} from '../shared/useLedgerSlice';
+
+interface AnnualSummaryContainerProps {
+  year: number;
+  actions: ReportActions;
+}
+
+export function AnnualSummaryContainer({
+  year,
+  actions,
+}: AnnualSummaryContainerProps): ReactElement {
+  const today = useToday();
+  const ledger = useLedgerSlice(getYearRange(year));
+  return (
+    <SegmentLayout
+      ledger={ledger}
+      picker={
+        <YearPicker
+          year={year}
+          lastYear={getYear(today)}
+          onChange={actions.onOpenYear}
+        />
+      }>
+      {data => <AnnualSummaryContent ledger={data} actions={actions} />}
+    </SegmentLayout>
+  );
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {InsightsContent} from '../../components/insights/InsightsContent';
+import {InsightsPeriodPicker} from '../../components/insights/InsightsPeriodPicker';
+import type {ReportActions} from '../../components/report/reportActions';
+import {SegmentLayout} from '../../components/report/SegmentLayout';
+import {
+  getInsightsRange,
+  type InsightsPeriod,
+} from '../../domain/reports/insights';
+import {useToday} from '../../store/hooks';
+import {useLedgerSlice} from '../shared/useLedgerSlice';
+
+interface InsightsContainerProps {
+  period: InsightsPeriod;
+  actions: ReportActions;
+}
+
+export function InsightsContainer({
+  period,
+  actions,
+}: InsightsContainerProps): ReactElement {
+  const ledger = useLedgerSlice(getInsightsRange(period, useToday()));
+  return (
+    <SegmentLayout
+      ledger={ledger}
+      picker={
+        <InsightsPeriodPicker
+          period={period}
+          onChange={actions.onChangeInsightsPeriod}
+        />
+      }>
+      {data => <InsightsContent ledger={data} actions={actions} />}
+    </SegmentLayout>
+  );
+}

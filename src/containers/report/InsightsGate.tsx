@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {LockedInsightsScreen} from '../../screens/report/LockedInsightsScreen';
+import {useHasFeature} from '../../store/hooks';
+
+interface InsightsGateProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** Mounts children, and so runs their queries, only while the tier has insights. */
+export function InsightsGate({title, children}: InsightsGateProps): ReactNode {
+  const navigation = useNavigation();
+  const hasInsights = useHasFeature('insights');
+  if (hasInsights) {
+    return children;
+  }
+  return (
+    <LockedInsightsScreen
+      title={title}
+      onUnlock={() => navigation.navigate('Membership', {feature: 'insights'})}
+      onBack={navigation.goBack}
+    />
+  );
+}

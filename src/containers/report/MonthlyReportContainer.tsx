@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {MonthPicker} from '../../components/dates/MonthPicker';
+import {MonthlyReportContent} from '../../components/report/MonthlyReportContent';
+import type {ReportActions} from '../../components/report/reportActions';
+import {SegmentLayout} from '../../components/report/SegmentLayout';
+import {
+  getMonthRange,
+  getYearMonth,
+  type YearMonth,
+} from '../../domain/dates/localDate';
+import {useToday} from '../../store/hooks';
+import {useLedgerSlice} from '../shared/useLedgerSlice';
+
+interface MonthlyReportContainerProps {
+  month: YearMonth;
+  actions: ReportActions;
+}
+
+export function MonthlyReportContainer({
+  month,
+  actions,
+}: MonthlyReportContainerProps): ReactElement {
+  const today = useToday();
+  const ledger = useLedgerSlice(getMonthRange(month));
+  return (
+    <SegmentLayout
+      ledger={ledger}
+      picker={
+        <MonthPicker
+          month={month}
+          lastMonth={getYearMonth(today)}
+          onChange={actions.onOpenMonth}
+        />
+      }>
+      {data => <MonthlyReportContent ledger={data} actions={actions} />}
+    </SegmentLayout>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  addDays,
+  countDays,
+  type DateRange,
+  EARLIEST_DATE,
+  getMonthRange,
+  getYear,
+  getYearMonth,
+  getYearRange,
+  type LocalDate,
+} from '../dates/localDate';
+import {MS_PER_HOUR} from '../dates/localTime';
+import {intersectPeriod} from '../recurring/periods';
+import {type CategoryShare, listCategoryShares} from './categoryShares';
+import {sumCountedMs} from './countedHours';
+import {getTrackedRange, type LedgerSlice} from './ledgerSlice';
+import {calculateExpenseMix, calculateIncomeMix, type MixSlice} from './mix';
+import {type RangeSummary, summarizeRange} from './rangeSummary';
+
+export const INSIGHTS_PERIODS = [
+  'last30Days',
+  'last90Days',
+  'thisMonth',
+  'thisYear',
+  'allTime',
+] as const;
+
+export type InsightsPeriod = (typeof INSIGHTS_PERIODS)[number];
+
+export interface SourceShare extends MixSlice {
+  /** amountMinor divided by all income, extra income included. */
+  ratio: number;
+}
+
+export interface Insights extends RangeSummary {
+  /** The time during which any source earned. Overlapping windows count once. */
+  countedMs: number;
+  /** A source with an all-day window was in force during the range. */
+  hasAllDayWindow: boolean;
+  /** earnedMinor per counted hour, unrounded. Null without earnings. */
+  hourlyRateMinor: number | null;
+  /** extraIncomeMinor / incomeMinor. Null without income. */
+  extraIncomeRatio: number | null;
+  sourceShares: SourceShare[];
+  extraIncomeShares: CategoryShare[];
+  expenseShares: CategoryShare[];
+}
+
+export function getInsightsRange(
+  period: InsightsPeriod,
+  today: LocalDate,
+): DateRange {
+  switch (period) {
+    case 'last30Days':
+      return {firstDate: addDays(today, -29), lastDate: today};
+    case 'last90Days':
+      return {firstDate: addDays(today, -89), lastDate: today};
+    case 'thisMonth':
+      return getMonthRange(getYearMonth(today));
+    case 'thisYear':
+      return getYearRange(getYear(today));
+    case 'allTime':
+      return {firstDate: EARLIEST_DATE, lastDate: today};
+  }
+}
+
+/** Returns the counted time that earns amountMinor at hourlyRateMinor. */
+export function calculateEarningMs(
+  amountMinor: number,
+  hourlyRateMinor: number,
+): number {
+  return (amountMinor / hourlyRateMinor) * MS_PER_HOUR;
+}
+
+/** Covers ledger.range. Today counts with its full earnings and its full hours. */
+export function createInsights(ledger: LedgerSlice): Insights {
+  const {categories, incomeSources} = ledger;
+  const summary = summarizeRange(ledger, ledger.range);
+  const {earnedMinor, extraIncomeMinor, incomeMinor} = summary;
+  const trackedRange = getTrackedRange(ledger, ledger.range);
+  const countedMs = sumCountedMs(incomeSources, trackedRange);
+  const incomeMix = calculateIncomeMix(ledger);
+  return {
+    ...summary,
+    countedMs,
+    hasAllDayWindow: incomeSources
+      .flatMap(source => source.periods)
+      .filter(period => countDays(intersectPeriod(period, trackedRange)) > 0)
+      .some(period => period.window === 'allDay24h'),
+    hourlyRateMinor:
+      earnedMinor === 0 ? null : earnedMinor / (countedMs / MS_PER_HOUR),
+    extraIncomeRatio: incomeMinor === 0 ? null : extraIncomeMinor / incomeMinor,
+    sourceShares: incomeMix
+      .filter(slice => incomeSources.some(source => source.id === slice.id))
+      .map(slice => ({...slice, ratio: slice.amountMinor / incomeMinor})),
+    extraIncomeShares: listCategoryShares(incomeMix, categories),
+    expenseShares: listCategoryShares(calculateExpenseMix(ledger), categories),
+  };
+}

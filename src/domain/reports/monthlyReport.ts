@@ -1,0 +1,47 @@
+import {getYearMonth, type YearMonth} from '../dates/localDate';
+import type {AmountFormat} from '../money/amountFormat';
+import {formatAmount} from '../money/formatAmount';
+import {formatCount} from '../text';
+import {type DaySummary, isDayTracked, summarizeDays} from './daySummary';
+import type {LedgerSlice} from './ledgerSlice';
+import {calculateExpenseMix, calculateIncomeMix, type MixSlice} from './mix';
+import {type RangeSummary, summarizeRange} from './rangeSummary';
+
+export interface MonthlyReport extends RangeSummary {
+  month: YearMonth;
+  days: DaySummary[];
+  expenseMix: MixSlice[];
+  incomeMix: MixSlice[];
+}
+
+/** ledger.range must be one calendar month. */
+export function createMonthlyReport(ledger: LedgerSlice): MonthlyReport {
+  return {
+    ...summarizeRange(ledger, ledger.range),
+    month: getYearMonth(ledger.range.firstDate),
+    days: summarizeDays(ledger, ledger.range),
+    expenseMix: calculateExpenseMix(ledger),
+    incomeMix: calculateIncomeMix(ledger),
+  };
+}
+
+/** Explains why report.earnedMinor differs from a payslip. Null without earnings. */
+export function describeEarnings(
+  report: MonthlyReport,
+  format: AmountFormat,
+): string | null {
+  const trackedDays = report.days.filter(isDayTracked);
+  const earningDays = trackedDays.filter(day => day.earnedMinor > 0);
+  if (earningDays.length === 0) {
+    return null;
+  }
+  const hasOneRate =
+    new Set(earningDays.map(day => day.earnedMinor)).size === 1;
+  const dayCountText = formatCount(
+    earningDays.length,
+    earningDays.length < trackedDays.length ? 'paid day' : 'day',
+  );
+  const rateText = `${hasOneRate ? 'at' : 'averaging'} about ${formatAmount(report.earnedMinor / earningDays.length, format)}`;
+  const totalText = `${formatAmount(report.earnedMinor, format)}${report.isInProgress ? ' so far' : ''}`;
+  return `Pay is counted day by day, so it can differ from your payslip: ${totalText} is ${dayCountText} ${rateText}.`;
+}
