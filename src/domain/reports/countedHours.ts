@@ -19,7 +19,7 @@ import {intersectPeriod} from '../recurring/periods';
 import {sumBy} from '../sumBy';
 
 /** A duration of this many hours or more is shown without minutes. */
-const WHOLE_HOURS_THRESHOLD = 100;
+const WHOLE_HOURS_THRESHOLD = 10;
 
 /** Splits range at every date on which a period of sources starts or ends. */
 function splitRangeByPeriods(
@@ -59,7 +59,7 @@ export function sumCountedMs(
   });
 }
 
-/** Returns "14 h 30 min" or "1,420 h". */
+/** Returns "4 h 30 min" or "1,420 h". */
 export function formatHours(durationMs: number, format: AmountFormat): string {
   const hourCount = durationMs / MS_PER_HOUR;
   return hourCount < WHOLE_HOURS_THRESHOLD
