@@ -1,7 +1,7 @@
-import {expect, type Locator, type Page, test} from '@playwright/test';
+import {expect, type Page, test} from '@playwright/test';
 import {openApp, openTab} from '../preview';
+import {swipeHorizontally} from '../swipe';
 
-const JANUARY_DAY_COUNT = 31;
 const DONUT_LEFT = {x: 10, y: 66};
 const DONUT_CENTRE = {x: 66, y: 66};
 
@@ -10,19 +10,12 @@ async function openReport(page: Page, scenario: string) {
   await openTab(page, 'Report');
 }
 
-async function dragOverDays(chart: Locator, firstDay: number, lastDay: number) {
-  const {mouse} = chart.page();
-  const {x, y, width, height} = await chart.evaluate(element =>
-    element.getBoundingClientRect(),
+async function dragFromBar(page: Page, name: RegExp, barCount: number) {
+  const bar = page.getByRole('button', {name});
+  const barWidth = await bar.evaluate(
+    element => element.getBoundingClientRect().width,
   );
-  const getBarX = (day: number) =>
-    x + ((day - 0.5) * width) / JANUARY_DAY_COUNT;
-  await mouse.move(getBarX(firstDay), y + height / 2);
-  await mouse.down();
-  await mouse.move(getBarX(lastDay), y + height / 2, {
-    steps: lastDay - firstDay,
-  });
-  await mouse.up();
+  await swipeHorizontally(bar, barCount * barWidth);
 }
 
 test('touching a donut slice shows its name, amount and share', async ({
@@ -54,11 +47,7 @@ test('dragging over the bars selects the day under the finger', async ({
 }) => {
   await openReport(page, 'demo');
 
-  await dragOverDays(
-    page.getByRole('img', {name: /each day of January/}),
-    3,
-    12,
-  );
+  await dragFromBar(page, /^Sunday, 3 January/, 9);
 
   await expect(page.getByText('Tuesday, 12 January')).toBeVisible();
 });
@@ -66,11 +55,7 @@ test('dragging over the bars selects the day under the finger', async ({
 test('dragging into the future leaves today selected', async ({page}) => {
   await openReport(page, 'demo');
 
-  await dragOverDays(
-    page.getByRole('img', {name: /each day of January/}),
-    15,
-    28,
-  );
+  await dragFromBar(page, /^Thursday, 14 January/, 10);
 
   await expect(page.getByText('Today, by midnight')).toBeVisible();
 });

@@ -13,12 +13,8 @@ import {sumBy} from '../../domain/sumBy';
 import {AmountText} from '../ui/AmountText';
 import {Text} from '../ui/Text';
 
-const SIZE = 132;
-const RADIUS = SIZE / 2;
 const RING_WIDTH = 15;
 const SELECTION_GROWTH = 3;
-const OUTER_RADIUS = RADIUS - SELECTION_GROWTH;
-const INNER_RADIUS = OUTER_RADIUS - RING_WIDTH;
 /** Keeps a tiny slice visible beside a huge one. */
 const MIN_SLICE_SHARE = 0.012;
 const FULL_TURN = 2 * Math.PI;
@@ -27,14 +23,17 @@ interface DonutProps {
   slices: readonly MixSlice[];
   /** The word under the total, such as "spent". */
   caption: string;
+  size?: number;
 }
 
 /** Shows the total in its centre, or the slice that was last tapped. */
-export function Donut({slices, caption}: DonutProps): ReactElement {
+export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
   const {colors} = useTheme();
   const {haptics} = useServices();
   const format = useAmountFormat();
   const [selectedId, setSelectedId] = useState<string | undefined>();
+  const radius = size / 2;
+  const innerRadius = radius - SELECTION_GROWTH - RING_WIDTH;
   const selectedSlice = slices.find(slice => slice.id === selectedId);
   const totalMinor = sumBy(slices, slice => slice.amountMinor);
   const sectors = pie<MixSlice>()
@@ -45,8 +44,8 @@ export function Donut({slices, caption}: DonutProps): ReactElement {
   ]);
 
   function selectSliceAt({x, y}: {x: number; y: number}): void {
-    const angle = (Math.atan2(x - RADIUS, RADIUS - y) + FULL_TURN) % FULL_TURN;
-    const isCentre = Math.hypot(x - RADIUS, y - RADIUS) < RADIUS / 3;
+    const angle = (Math.atan2(x - radius, radius - y) + FULL_TURN) % FULL_TURN;
+    const isCentre = Math.hypot(x - radius, y - radius) < radius / 3;
     const tappedId = sectors.find(sector => angle < sector.endAngle)?.data.id;
     haptics.playHaptic('selection');
     setSelectedId(isCentre || tappedId === selectedId ? undefined : tappedId);
@@ -62,14 +61,14 @@ export function Donut({slices, caption}: DonutProps): ReactElement {
         accessible
         role="img"
         aria-label={`Chart of ${formatAmount(totalMinor, format)} ${caption}`}
-        style={styles.donut}>
+        style={{width: size, height: size}}>
         <Svg
-          viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`}
-          width={SIZE}
-          height={SIZE}>
+          viewBox={`${-radius} ${-radius} ${size} ${size}`}
+          width={size}
+          height={size}>
           {sectors.length === 0 && (
             <Circle
-              r={INNER_RADIUS + RING_WIDTH / 2}
+              r={innerRadius + RING_WIDTH / 2}
               fill="none"
               stroke={colors.muted}
               strokeWidth={RING_WIDTH}
@@ -77,14 +76,11 @@ export function Donut({slices, caption}: DonutProps): ReactElement {
           )}
           {sectors.map(sector => {
             const isSelected = sector.data === selectedSlice;
-            const outerRadius = isSelected ? RADIUS : OUTER_RADIUS;
+            const outerRadius = isSelected ? radius : radius - SELECTION_GROWTH;
             return (
               <Path
                 key={sector.data.id}
-                d={
-                  arc()({...sector, innerRadius: INNER_RADIUS, outerRadius}) ??
-                  ''
-                }
+                d={arc()({...sector, innerRadius, outerRadius}) ?? ''}
                 fill={sector.data.color}
                 opacity={selectedSlice && !isSelected ? 0.35 : 1}
               />
@@ -124,10 +120,9 @@ export function Donut({slices, caption}: DonutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  donut: {width: SIZE, height: SIZE},
   centre: {
     position: 'absolute',
-    inset: RADIUS - INNER_RADIUS + 7,
+    inset: SELECTION_GROWTH + RING_WIDTH + 7,
     justifyContent: 'center',
   },
 });

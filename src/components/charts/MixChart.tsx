@@ -14,6 +14,8 @@ import {DonutLegend} from './DonutLegend';
 const MAX_COLLAPSED_ROWS = 5;
 /** A longer amount leaves no room for its label beside the donut. */
 const MAX_SIDE_AMOUNT_LENGTH = 10;
+/** Keeps a 12-digit total legible in the centre. */
+const LARGE_DONUT_SIZE = 188;
 
 interface MixChartProps {
   /** Largest first. */
@@ -55,16 +57,19 @@ export function MixChart({
     canCollapse && !isExpanded
       ? collapseSlices(slices, colors.chartNeutral)
       : slices;
-  const isStacked =
-    isNarrow ||
-    visibleSlices.some(
-      slice =>
-        formatAmount(slice.amountMinor, format).length > MAX_SIDE_AMOUNT_LENGTH,
-    );
+  const hasLongAmount = visibleSlices.some(
+    slice =>
+      formatAmount(slice.amountMinor, format).length > MAX_SIDE_AMOUNT_LENGTH,
+  );
+  const isStacked = isNarrow || hasLongAmount;
 
   return (
     <View style={[styles.chart, !isStacked && styles.row]}>
-      <Donut slices={visibleSlices} caption={caption} />
+      <Donut
+        slices={visibleSlices}
+        caption={caption}
+        size={hasLongAmount && !isNarrow ? LARGE_DONUT_SIZE : undefined}
+      />
       <View
         style={[
           styles.legend,

@@ -47,7 +47,7 @@ export function SpendingHoursCard({
       {hourlyRateMinor !== null && (
         <CardFootnote
           icon="clock"
-          text={`The ${formatAmount(spentMinor, format)} you spent takes ${formatHours(calculateEarningMs(spentMinor, hourlyRateMinor), format)} to earn.`}
+          text={`It takes ${formatHours(calculateEarningMs(spentMinor, hourlyRateMinor), format).toLowerCase()} to earn the ${formatAmount(spentMinor, format)} you spent.`}
         />
       )}
     </Card>

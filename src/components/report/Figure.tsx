@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {FittedText} from '../ui/FittedText';
 import {Text, type TextProps} from '../ui/Text';
 
@@ -26,9 +26,17 @@ export function Figure({
       <Text variant="secondary" color="secondaryText" align={align} isCompact>
         {label}
       </Text>
-      <FittedText variant="figure" color={color} align={align}>
+      <FittedText
+        variant="figure"
+        color={color}
+        align={align}
+        style={styles.value}>
         {value}
       </FittedText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  value: {letterSpacing: -0.8},
+});

@@ -7,6 +7,7 @@ import {CategoryDetailScreen} from '../../screens/report/CategoryDetailScreen';
 import {useGetCategoryTrendQuery} from '../../store/categoryTrendApi';
 import {useCategories, useToday} from '../../store/hooks';
 import {usePagedEntries} from '../entries/usePagedEntries';
+import {combineFailures} from '../shared/combineFailures';
 import {InsightsGate} from './InsightsGate';
 
 function UnlockedCategoryDetail({
@@ -18,18 +19,14 @@ function UnlockedCategoryDetail({
   const today = useToday();
   const [selectedMonth, setSelectedMonth] = useState<YearMonth | null>(null);
   const trend = useGetCategoryTrendQuery({categoryId: category.id, today});
-  const pagedEntries = usePagedEntries(
-    {
-      categoryId: category.id,
-      range: selectedMonth === null ? undefined : getMonthRange(selectedMonth),
-    },
-    // The list is hidden while the trend has failed; one Retry then reloads both.
-    trend.isError,
-  );
+  const pagedEntries = usePagedEntries({
+    categoryId: category.id,
+    range: selectedMonth === null ? undefined : getMonthRange(selectedMonth),
+  });
   return (
     <CategoryDetailScreen
       category={category}
-      trend={trend}
+      trend={combineFailures(trend, pagedEntries.entries)}
       pagedEntries={pagedEntries}
       selectedMonth={selectedMonth}
       onSelectMonth={setSelectedMonth}
