@@ -72,7 +72,7 @@ export function ReceiptScene({isTorchOn}: {isTorchOn: boolean}): ReactElement {
       <Rect width={390} height={844} fill="#B9895A" />
       <Path d={WOOD_GRAIN_PATH} fill="none" stroke="#7A5230" opacity={0.25} />
       <Path d="M68 0 V844 M318 0 V844" stroke="#6B4626" strokeWidth={2} />
-      <G transform="translate(85 208) rotate(-2.5 110 186)">
+      <G transform="translate(85 196) rotate(-2.5 110 186)">
         <Path d={PAPER_PATH} transform="translate(3 6)" opacity={0.22} />
         <Path d={PAPER_PATH} fill="#FFFDF8" />
         <G fontFamily="Menlo, monospace" fill={INK_COLOR}>

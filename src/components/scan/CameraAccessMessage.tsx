@@ -73,7 +73,7 @@ export function CameraAccessMessage({
           <GuideCorners color={icon ? 'border' : 'accent'} />
           {icon && (
             <View style={styles.badge}>
-              <IconCircle icon={icon} tone="badge" size={52} />
+              <IconCircle icon={icon} tone="badge" size={48} />
             </View>
           )}
         </View>
@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 36,
     paddingVertical: spacing.xxl,
   },
-  badge: {position: 'absolute', right: -spacing.sm, bottom: -spacing.sm},
+  badge: {position: 'absolute', right: -spacing.lg, bottom: -spacing.lg},
 });

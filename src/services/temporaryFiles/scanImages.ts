@@ -20,7 +20,7 @@ export async function deleteScanImages(
   );
 }
 
-/** Excludes the other files in tmp/, such as a CSV export that is being shared. */
+/** Excludes the files that iOS or another feature keeps in tmp/. */
 export async function listScanImages(
   temporaryFiles: TemporaryFiles,
 ): Promise<string[]> {
