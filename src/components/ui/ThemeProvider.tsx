@@ -1,5 +1,10 @@
-import {type ReactElement, type ReactNode, useMemo} from 'react';
-import {useColorScheme} from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
+import {Appearance, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {ThemeContext} from '../../contexts/ThemeContext';
 import type {ThemePreference} from '../../domain/settings';
@@ -20,6 +25,12 @@ export function ThemeProvider({
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  // The share sheet, photo picker and scroll indicators read the native appearance.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
+  }, [preference]);
+
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme}>{children}</PaperProvider>

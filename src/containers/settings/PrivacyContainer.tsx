@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import type {RootScreenProps} from '../../navigation/routes';
+import {PrivacyScreen} from '../../screens/settings/PrivacyScreen';
 
-export function PrivacyContainer(): ReactElement {
-  return <Screen title="Privacy">{null}</Screen>;
+export function PrivacyContainer({
+  navigation,
+}: RootScreenProps<'Privacy'>): ReactElement {
+  return <PrivacyScreen onBack={navigation.goBack} />;
 }
