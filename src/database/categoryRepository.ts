@@ -6,7 +6,9 @@ import {upsertRows} from './sqlHelpers';
 export interface CategoryRepository {
   /** Returns all categories, archived ones too, by type and sortOrder. */
   listAll(): Promise<Category[]>;
+  hasEntries(id: string): Promise<boolean>;
   saveMany(categories: readonly Category[]): Promise<void>;
+  deleteById(id: string): Promise<void>;
   deleteAll(): Promise<void>;
 }
 
@@ -47,6 +49,14 @@ export function createCategoryRepository(
       }));
     },
 
+    async hasEntries(id) {
+      const rows = await connection.execute(
+        'SELECT 1 FROM entries WHERE categoryId = ? LIMIT 1',
+        [id],
+      );
+      return rows.length > 0;
+    },
+
     saveMany(categories) {
       const rows = categories.map(category => ({
         ...category,
@@ -55,6 +65,10 @@ export function createCategoryRepository(
         builtIn: Number(category.builtIn),
       }));
       return upsertRows(connection, TABLE, rows);
+    },
+
+    async deleteById(id) {
+      await connection.execute('DELETE FROM categories WHERE id = ?', [id]);
     },
 
     async deleteAll() {

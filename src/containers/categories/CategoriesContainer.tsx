@@ -1,6 +1,32 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/ui/Screen';
+import {type ReactElement, useState} from 'react';
+import type {RootScreenProps} from '../../navigation/routes';
+import {CategoriesScreen} from '../../screens/categories/CategoriesScreen';
+import {
+  useReorderCategoriesMutation,
+  useRestoreCategoryMutation,
+} from '../../store/categoriesApi';
+import {useCategories} from '../../store/hooks';
+import {useFailureToast} from '../shared/useFailureToast';
 
-export function CategoriesContainer(): ReactElement {
-  return <Screen title="Categories">{null}</Screen>;
+export function CategoriesContainer({
+  navigation,
+  route,
+}: RootScreenProps<'Categories'>): ReactElement {
+  const [type, setType] = useState(route.params?.type ?? 'expense');
+  const categories = useCategories();
+  const [reorderCategories] = useReorderCategoriesMutation();
+  const [restoreCategory] = useRestoreCategoryMutation();
+  const reportFailure = useFailureToast();
+  return (
+    <CategoriesScreen
+      type={type}
+      categories={categories.filter(category => category.type === type)}
+      onChangeType={setType}
+      onAdd={() => navigation.navigate('CategoryForm', {type})}
+      onEdit={category => navigation.navigate('CategoryForm', {type, category})}
+      onReorder={orderedIds => reportFailure(reorderCategories(orderedIds))}
+      onRestore={category => reportFailure(restoreCategory(category.id))}
+      onBack={navigation.goBack}
+    />
+  );
 }
