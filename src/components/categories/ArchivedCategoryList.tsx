@@ -23,7 +23,7 @@ export function ArchivedCategoryList({
     <View style={styles.list}>
       <ListGroup
         title="Archived"
-        footnote="These aren’t offered for new entries. Their past entries still count.">
+        footnote="Not offered for new entries. Past entries still count.">
         {categories.map(category => (
           <View key={category.id} style={styles.row}>
             <Touchable

@@ -68,7 +68,7 @@ export function CategoryRemovalDialog({
       ) : (
         <Dialog
           title={`${name} can’t be deleted`}
-          message={`${USAGE_MESSAGES[kind]} Archive it to stop offering it for new entries and keep its history.`}
+          message={`${USAGE_MESSAGES[kind]} Archiving hides it and keeps its history.`}
           action={{label: 'Archive instead', onPress: onArchive}}
           onDismiss={onDismiss}
         />
