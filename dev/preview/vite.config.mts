@@ -1,10 +1,13 @@
+import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import {defineConfig, type Plugin} from 'vite';
+import {createBackupRoutePlugin} from './backupRoutePlugin.mts';
 import {createWorkletsPlugin} from './workletsPlugin.mts';
 
 /** `.web.js` selects the web builds that libraries ship themselves. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.mts', '.ts', '.tsx', '.json'];
 const GLOBALS = {__DEV__: 'true', global: 'globalThis'};
+const BACKUP_DIRECTORY = path.join(import.meta.dirname, '../../build/backups');
 
 const printUrlsPlugin: Plugin = {
   name: 'print-urls',
@@ -20,7 +23,12 @@ const printUrlsPlugin: Plugin = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [createWorkletsPlugin(), react(), printUrlsPlugin],
+  plugins: [
+    createWorkletsPlugin(),
+    react(),
+    createBackupRoutePlugin(BACKUP_DIRECTORY),
+    printUrlsPlugin,
+  ],
   define: GLOBALS,
   resolve: {
     alias: {'react-native': 'react-native-web'},

@@ -1,6 +1,10 @@
 import type {FixedCost} from '../domain/recurring/fixedCost';
 import type {IncomeSource} from '../domain/recurring/incomeSource';
 import {
+  type BackupRecordRepository,
+  createBackupRecordRepository,
+} from './backupRecordRepository';
+import {
   type CategoryRepository,
   createCategoryRepository,
 } from './categoryRepository';
@@ -23,6 +27,7 @@ import {
 import type {SqlConnection} from './sqlConnection';
 
 export interface Repositories {
+  backupRecords: BackupRecordRepository;
   categories: CategoryRepository;
   entitlement: EntitlementRepository;
   entries: EntryRepository;
@@ -34,6 +39,7 @@ export interface Repositories {
 
 export function createRepositories(connection: SqlConnection): Repositories {
   return {
+    backupRecords: createBackupRecordRepository(connection),
     categories: createCategoryRepository(connection),
     entitlement: createEntitlementRepository(connection),
     entries: createEntryRepository(connection),

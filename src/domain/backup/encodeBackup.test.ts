@@ -1,0 +1,44 @@
+import {gunzipSync} from 'node:zlib';
+import {buildLargeLedger} from '../../../dev/samples/scenarios';
+import {compressDocument, runToCompletion} from '../../../test/backupHelpers';
+import version2 from '../../../test/fixtures/backupVersion2.json';
+import {DEFAULT_CATEGORIES} from '../../data/defaultCategories';
+import {decodeBackup} from './decodeBackup';
+import {encodeBackup} from './encodeBackup';
+
+describe('encodeBackup', () => {
+  it('writes the current format as standard gzip', async () => {
+    const ledger = await runToCompletion(
+      decodeBackup(compressDocument(version2)),
+    );
+
+    const bytes = await runToCompletion(encodeBackup(ledger));
+
+    expect(JSON.parse(gunzipSync(bytes).toString())).toEqual(version2);
+  });
+
+  it('compresses under 0.1% of 100,000 entries in each task', async () => {
+    const ledger = {
+      currencyCode: 'USD',
+      storedMinorDigits: 2,
+      categories: [...DEFAULT_CATEGORIES],
+      ...buildLargeLedger('2027-01-21', {
+        entryCount: 100_000,
+        dayCount: 3650,
+        seed: 1,
+      }),
+    };
+    const progressSteps = [];
+    let progress = 0;
+
+    encodeBackup(ledger, ratio => (progress = ratio));
+    while (jest.getTimerCount() > 0) {
+      const previousProgress = progress;
+      await jest.advanceTimersToNextTimerAsync();
+      progressSteps.push(progress - previousProgress);
+    }
+
+    expect(progress).toBe(1);
+    expect(Math.max(...progressSteps)).toBeLessThan(0.001);
+  });
+});

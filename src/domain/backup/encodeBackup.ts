@@ -1,0 +1,43 @@
+import {BACKUP_FORMAT, CURRENT_SCHEMA_VERSION} from './backupSchema';
+import {compressText} from './gzip';
+import type {Ledger} from './ledger';
+import {ignoreProgress, type ProgressListener} from './slices';
+
+/** The work for one slice, in characters of JSON: about 12 ms without a JIT. */
+const MAX_SLICE_COST = 10_000;
+/** A note's character takes up to 3 bytes, and compresses slowly. */
+const EXTRA_NOTE_CHARACTER_COST = 3;
+
+/** Yields one JSON document in slices, so the whole text is never in memory. */
+function* serializeLedger(
+  {entries, ...otherFields}: Ledger,
+  onProgress: ProgressListener,
+): Generator<string> {
+  const jsonWithoutEntries = JSON.stringify({
+    format: BACKUP_FORMAT,
+    schemaVersion: CURRENT_SCHEMA_VERSION,
+    ...otherFields,
+  });
+  let slice = `${jsonWithoutEntries.slice(0, -1)},"entries":[`;
+  let noteCost = 0;
+  for (const [index, entry] of entries.entries()) {
+    slice += (index === 0 ? '' : ',') + JSON.stringify(entry);
+    noteCost += entry.note.length * EXTRA_NOTE_CHARACTER_COST;
+    if (slice.length + noteCost >= MAX_SLICE_COST) {
+      yield slice;
+      slice = '';
+      noteCost = 0;
+      onProgress(index / entries.length);
+    }
+  }
+  yield `${slice}]}`;
+  onProgress(1);
+}
+
+/** Returns the content of a backup file. */
+export function encodeBackup(
+  ledger: Ledger,
+  onProgress: ProgressListener = ignoreProgress,
+): Promise<Uint8Array> {
+  return compressText(serializeLedger(ledger, onProgress));
+}

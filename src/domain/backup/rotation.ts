@@ -1,0 +1,26 @@
+import type {BackupFile, BackupIdentity} from './backupFile';
+
+export const AUTO_BACKUP_LIMIT = 30;
+
+/**
+ * Returns the files that verifiedBackup makes redundant. files is newest first.
+ * verifiedBackup always counts as kept, even when a lagging list omits it or a
+ * clock change dates it before the others.
+ */
+export function selectExpiredFiles(
+  files: readonly BackupFile[],
+  verifiedBackup: BackupIdentity,
+): BackupFile[] {
+  const ownFiles = files.filter(
+    file =>
+      file.kind === 'auto' &&
+      file.installationId === verifiedBackup.installationId,
+  );
+  const newestUploadedFile = ownFiles.find(
+    file => file.uploadState === 'uploaded',
+  );
+  return ownFiles
+    .filter(file => file.fileName !== verifiedBackup.fileName)
+    .slice(AUTO_BACKUP_LIMIT - 1)
+    .filter(file => file !== newestUploadedFile);
+}
