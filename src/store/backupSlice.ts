@@ -1,20 +1,35 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export interface BackupState {
-  /** The reason that today's automatic backup is not in iCloud, or null. */
+  /** The progress of the running manual or automatic backup, or null. */
+  progressPercent: number | null;
+  /** The reason that the latest automatic backup attempt failed, or null. */
   autoBackupErrorCode: string | null;
+  /** iCloud can go on listing these for a while. */
+  deletedFileNames: string[];
 }
 
-const initialState: BackupState = {autoBackupErrorCode: null};
+const initialState: BackupState = {
+  progressPercent: null,
+  autoBackupErrorCode: null,
+  deletedFileNames: [],
+};
 
 export const backupSlice = createSlice({
   name: 'backup',
   initialState,
   reducers: {
+    setBackupProgress(state, action: PayloadAction<number | null>) {
+      state.progressPercent = action.payload;
+    },
     setAutoBackupErrorCode(state, action: PayloadAction<string | null>) {
       state.autoBackupErrorCode = action.payload;
+    },
+    addDeletedFileName(state, action: PayloadAction<string>) {
+      state.deletedFileNames.push(action.payload);
     },
   },
 });
 
-export const {setAutoBackupErrorCode} = backupSlice.actions;
+export const {setBackupProgress, setAutoBackupErrorCode, addDeletedFileName} =
+  backupSlice.actions;

@@ -9,5 +9,6 @@ import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 export const serviceApi = createApi({
   reducerPath: 'serviceApi',
   baseQuery: fakeBaseQuery<SerializedError>(),
+  tagTypes: ['BackupFiles'],
   endpoints: () => ({}),
 });

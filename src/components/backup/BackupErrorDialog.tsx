@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {Dialog} from '../ui/Dialog';
+import {describeBackupError} from './describeBackupError';
+
+interface BackupErrorDialogProps {
+  errorCode: string;
+  onRetry(): void;
+  onDismiss(): void;
+}
+
+export function BackupErrorDialog({
+  errorCode,
+  onRetry,
+  onDismiss,
+}: BackupErrorDialogProps): ReactElement {
+  const {title, message, canRetry} = describeBackupError(errorCode);
+  useAnnouncement(title);
+  return (
+    <Dialog
+      title={title}
+      message={`${message} Your data hasn’t changed.`}
+      action={canRetry ? {label: 'Retry', onPress: onRetry} : undefined}
+      dismissLabel="Close"
+      onDismiss={onDismiss}
+    />
+  );
+}
