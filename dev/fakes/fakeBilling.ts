@@ -13,7 +13,7 @@ import {buildEntitlement} from '../samples/builders';
 import type {Fault, Faults} from './faults';
 import {waitForDelay} from './waitForDelay';
 
-export const SLOW_STORE_DELAY_MS = 5000;
+const SLOW_STORE_DELAY_MS = 5000;
 const FAULT_POLL_INTERVAL_MS = 100;
 
 const PRICES: ProductPrices = {

@@ -15,16 +15,18 @@ const OWNER_HEADLINE = {
 };
 
 export function MembershipHeadline({tier}: {tier: Tier}): ReactElement {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  // The header does not scroll, so it must leave room for the cards.
+  const isCondensed = height / fontScale < SHORT_SCREEN_HEIGHT;
   const {sentences, caption} =
     tier === 'tier2' ? OWNER_HEADLINE : OFFER_HEADLINE;
   return (
     <View style={styles.headline}>
       <Text
-        variant={isShortScreen ? 'section' : 'figure'}
+        variant={isCondensed ? 'section' : 'figure'}
         color="onPrimary"
         isCompact>
-        {sentences.join(isShortScreen ? ' ' : '\n')}
+        {sentences.join(isCondensed ? ' ' : '\n')}
       </Text>
       <Text variant="secondary" color="headerSecondaryText" isCompact>
         {caption}

@@ -68,6 +68,7 @@ export function CsvExportContainer({
       onChangePeriod={changePeriod}
       onExport={startExport}
       onCancel={cancelExport}
+      onAddEntry={() => navigation.navigate('QuickEntry')}
       onBack={navigation.goBack}
     />
   );

@@ -20,7 +20,7 @@ import {
 import type {EntryTotals} from '../../domain/reports/ledgerSlice';
 
 const EMPTY_MESSAGES: Record<ExportScope, string> = {
-  all: 'Add an expense or some extra income, then come back.',
+  all: 'You haven’t added any expenses or extra income yet.',
   year: 'This year has no entries. Choose another one.',
   month: 'This month has no entries. Choose another one.',
 };
@@ -30,6 +30,7 @@ interface CsvExportScreenProps extends Omit<ExportFooterProps, 'entryCount'> {
   today: LocalDate;
   totals: Loadable<EntryTotals>;
   onChangePeriod(period: ExportPeriod): void;
+  onAddEntry(): void;
   onBack(): void;
 }
 
@@ -38,6 +39,7 @@ export function CsvExportScreen({
   today,
   totals,
   onChangePeriod,
+  onAddEntry,
   onBack,
   ...footerProps
 }: CsvExportScreenProps): ReactElement {
@@ -64,6 +66,11 @@ export function CsvExportScreen({
                 icon="inbox"
                 title="Nothing to export"
                 message={EMPTY_MESSAGES[period.scope]}
+                action={
+                  period.scope === 'all'
+                    ? {label: 'Add an entry', onPress: onAddEntry}
+                    : undefined
+                }
               />
             ) : (
               <ExportFileCard

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
+import {SpreadsheetIllustration} from '../../components/export/SpreadsheetIllustration';
 import {LockedFeature} from '../../components/membership/LockedFeature';
 import {Screen} from '../../components/ui/Screen';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 
 const BENEFITS = [
   'All your entries, one year or one month',
-  'Opens in Numbers, Excel and Google Sheets',
-  'Save to Files, AirDrop it or send it by email',
+  'For Numbers, Excel or Google Sheets',
+  'Save to Files, AirDrop or email it',
 ];
 
 interface LockedExportScreenProps {
@@ -27,8 +28,9 @@ export function LockedExportScreen({
           title="Take it to a spreadsheet"
           message="Get your expenses and extra income as one file, for your taxes or your own charts."
           benefits={BENEFITS}
-          onUnlock={onUnlock}
-        />
+          onUnlock={onUnlock}>
+          <SpreadsheetIllustration />
+        </LockedFeature>
       </ScrollBody>
     </Screen>
   );
