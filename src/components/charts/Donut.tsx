@@ -1,4 +1,4 @@
-import {arc, pie} from 'd3-shape';
+import {arc} from 'd3-shape';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
@@ -12,11 +12,10 @@ import type {MixSlice} from '../../domain/reports/mix';
 import {sumBy} from '../../domain/sumBy';
 import {AmountText} from '../ui/AmountText';
 import {Text} from '../ui/Text';
+import {calculateDonutSectors} from './donutLayout';
 
 const RING_WIDTH = 15;
 const SELECTION_GROWTH = 3;
-/** Keeps a tiny slice visible beside a huge one. */
-const MIN_SLICE_SHARE = 0.012;
 const FULL_TURN = 2 * Math.PI;
 
 interface DonutProps {
@@ -36,12 +35,7 @@ export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
   const innerRadius = radius - SELECTION_GROWTH - RING_WIDTH;
   const selectedSlice = slices.find(slice => slice.id === selectedId);
   const totalMinor = sumBy(slices, slice => slice.amountMinor);
-  const sectors = pie<MixSlice>()
-    .sort(null)
-    .padAngle(slices.length > 1 ? 0.04 : 0)
-    .value(slice => Math.max(slice.amountMinor, totalMinor * MIN_SLICE_SHARE))([
-    ...slices,
-  ]);
+  const sectors = calculateDonutSectors(slices);
 
   function selectSliceAt({x, y}: {x: number; y: number}): void {
     const angle = (Math.atan2(x - radius, radius - y) + FULL_TURN) % FULL_TURN;
