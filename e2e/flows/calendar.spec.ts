@@ -1,5 +1,5 @@
 import {expect, type Page, test} from '@playwright/test';
-import {openApp, openTab, pressButton} from '../preview';
+import {openApp, openTab, pressButton, scrollDown} from '../preview';
 import {swipeHorizontally} from '../swipe';
 
 const getButton = (page: Page, name: RegExp) =>
@@ -65,4 +65,17 @@ test.describe('entry row', () => {
       .poll(async () => (await firstRow.boundingBox())?.x)
       .toBeCloseTo(20, 0);
   });
+});
+
+test('scrolling search results loads the later pages', async ({page}) => {
+  await pressButton(page, 'Search entries');
+  await page.getByLabel('Note, category or amount').fill('lunch');
+  const oldestHeading = page
+    .getByRole('heading', {name: /December 2025/})
+    .first();
+
+  await expect(async () => {
+    await scrollDown(page, 20_000);
+    await expect(oldestHeading).toBeVisible({timeout: 1000});
+  }).toPass();
 });

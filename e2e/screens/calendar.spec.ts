@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {captureState} from '../captureState';
 import {openTab, pressButton, scrollDown} from '../preview';
 import {swipeHorizontally} from '../swipe';
@@ -81,4 +81,18 @@ captureState('day-swiped', {
 captureState('day-untracked', {
   parameters: {scenario: 'deficit'},
   reachState: page => pressInCalendar(page, /^Saturday, 16 January/),
+});
+captureState('day-loading', {
+  parameters: {fault: 'databaseSlow'},
+  async reachState(page) {
+    await page.clock.install({time: '2027-01-21T16:00Z'});
+    await openCalendar(page);
+    const day = page.getByRole('button', {name: /, 16 January.*entries/});
+    // Skips the slow reads of Home and Calendar.
+    await expect(async () => {
+      await page.clock.fastForward(5000);
+      await expect(day).toBeVisible({timeout: 100});
+    }).toPass({intervals: [0]});
+    await day.click();
+  },
 });

@@ -20,6 +20,7 @@ const RING_OFFSET = 3.5;
 
 interface DayCellProps {
   day: DaySummary;
+  isToday: boolean;
   /** Undefined outside select mode. */
   isSelected?: boolean;
   onPress(): void;
@@ -37,6 +38,7 @@ function getDayShade(day: DaySummary, {colors, dayShades}: Theme): DayShade {
 
 export function DayCell({
   day,
+  isToday,
   isSelected,
   onPress,
 }: DayCellProps): ReactElement {
@@ -79,7 +81,7 @@ export function DayCell({
       onPress={onPress}
       style={[styles.tile, {backgroundColor: shade.background}]}
       pressedStyle={styles.pressedTile}>
-      {day.status === 'inProgress' && <View style={styles.todayRing} />}
+      {isToday && <View style={styles.todayRing} />}
       <Text
         variant={isTracked ? 'labelStrong' : 'secondary'}
         align="center"

@@ -11,6 +11,7 @@ import {DayCell} from './DayCell';
 
 interface MonthGridProps {
   days: readonly DaySummary[];
+  today: LocalDate;
   /** Undefined outside select mode. */
   selectedDates?: readonly LocalDate[];
   onPressDay(date: LocalDate): void;
@@ -18,6 +19,7 @@ interface MonthGridProps {
 
 export function MonthGrid({
   days,
+  today,
   selectedDates,
   onPressDay,
 }: MonthGridProps): ReactElement {
@@ -45,6 +47,7 @@ export function MonthGrid({
               {day && (
                 <DayCell
                   day={day}
+                  isToday={day.date === today}
                   isSelected={selectedDates?.includes(day.date)}
                   onPress={() => onPressDay(day.date)}
                 />

@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../domain/dates/formatDate';
 import {getYearMonth} from '../../domain/dates/localDate';
 import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
 import {calculateTotals} from '../../domain/reports/totals';
+import {spacing} from '../../styles/layout';
+import {Card} from '../ui/Card';
+import {IconCircle} from '../ui/IconCircle';
 import {LinkButton} from '../ui/LinkButton';
-import {StateMessage} from '../ui/StateMessage';
+import {Text} from '../ui/Text';
 import {MonthTotalsCard} from './MonthTotalsCard';
 
 interface MonthSummaryProps {
@@ -12,6 +16,17 @@ interface MonthSummaryProps {
   ledger: LedgerSlice;
   onShowToday(): void;
   onAddIncome(): void;
+}
+
+function Explanation({text}: {text: string}): ReactElement {
+  return (
+    <View style={styles.explanation}>
+      <IconCircle icon="calendar" />
+      <Text variant="secondary" color="secondaryText" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
 }
 
 /** The month's totals, or the reason why it has none. */
@@ -23,41 +38,39 @@ export function MonthSummary({
   const {range, today, trackingStartDate} = ledger;
   const month = getYearMonth(range.firstDate);
   const monthName = formatDate(month, 'month');
-  const isCurrentMonth = month === getYearMonth(today);
+  const todayLink = month !== getYearMonth(today) && (
+    <LinkButton text="Back to today" onPress={onShowToday} />
+  );
 
+  // Under the grid, a StateMessage would have its action off the screen.
   if (trackingStartDate === null) {
     return (
-      <StateMessage
-        icon="calendar"
+      <Card
         title="Your days start here"
-        message="Add your income, and each day turns green or red."
-        action={{label: 'Add income', onPress: onAddIncome}}
-      />
+        accessory={<LinkButton text="Add income" onPress={onAddIncome} />}>
+        <Explanation text="Add your income, and each day turns green or red." />
+      </Card>
     );
   }
   if (range.lastDate < trackingStartDate) {
     return (
-      <StateMessage
-        icon="calendar"
-        title={`Nothing in ${monthName}`}
-        message={`Your days count from ${formatDate(trackingStartDate, 'dayMonthYear')}.`}
-        secondaryAction={
-          isCurrentMonth
-            ? undefined
-            : {label: 'Back to today', onPress: onShowToday}
-        }
-      />
+      <Card title={`Nothing in ${monthName}`} accessory={todayLink}>
+        <Explanation
+          text={`Your days count from ${formatDate(trackingStartDate, 'dayMonthYear')}.`}
+        />
+      </Card>
     );
   }
   return (
     <MonthTotalsCard
       title={range.lastDate < today ? monthName : `${monthName} so far`}
-      accessory={
-        !isCurrentMonth && (
-          <LinkButton text="Back to today" onPress={onShowToday} />
-        )
-      }
+      accessory={todayLink}
       totals={calculateTotals(ledger, range)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1},
+});

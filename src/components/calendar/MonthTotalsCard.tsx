@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },

@@ -1,5 +1,4 @@
 import {memo, type ReactElement, useEffect, useRef} from 'react';
-import {View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -65,55 +64,57 @@ export const EntryRow = memo(function EntryRowContent({
   }
 
   return (
-    <View style={styles.card}>
-      <Swipeable
-        ref={swipeable}
-        hitSlop={SWIPE_HIT_SLOP}
-        onSwipeableOpenStartDrag={() => onSwipeStart?.(swipeable.current)}
-        overshootLeft={false}
-        overshootRight={false}
-        containerStyle={styles.clip}
-        renderLeftActions={() => (
-          <SwipeAction kind="edit" onPress={() => runAction(onEditEntry)} />
-        )}
-        renderRightActions={() => (
-          <SwipeAction kind="delete" onPress={() => runAction(onDeleteEntry)} />
-        )}>
-        <Touchable
-          label={`${category.name}, ${formatSignedAmount(amountMinor, format)}, ${description}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({nativeEvent}) =>
-            runAction(
-              nativeEvent.actionName === 'delete' ? onDeleteEntry : onEditEntry,
-            )
-          }
+    <Swipeable
+      ref={swipeable}
+      hitSlop={SWIPE_HIT_SLOP}
+      onSwipeableOpenStartDrag={() => onSwipeStart?.(swipeable.current)}
+      overshootLeft={false}
+      overshootRight={false}
+      containerStyle={styles.container}
+      renderLeftActions={(_progress, rowOffsetX) => (
+        <SwipeAction
+          kind="edit"
+          rowOffsetX={rowOffsetX}
           onPress={() => runAction(onEditEntry)}
-          style={styles.row}
-          pressedStyle={styles.pressedRow}>
-          <RowLayout
-            leading={<CategoryIcon category={category} />}
-            title={category.name}
-            description={description}
-            isSingleLine>
-            <AmountText
-              variant="bodyMedium"
-              amountMinor={amountMinor}
-              isSigned
-            />
-          </RowLayout>
-        </Touchable>
-      </Swipeable>
-    </View>
+        />
+      )}
+      renderRightActions={(_progress, rowOffsetX) => (
+        <SwipeAction
+          kind="delete"
+          rowOffsetX={rowOffsetX}
+          onPress={() => runAction(onDeleteEntry)}
+        />
+      )}>
+      <Touchable
+        label={`${category.name}, ${formatSignedAmount(amountMinor, format)}, ${description}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({nativeEvent}) =>
+          runAction(
+            nativeEvent.actionName === 'delete' ? onDeleteEntry : onEditEntry,
+          )
+        }
+        onPress={() => runAction(onEditEntry)}
+        style={styles.row}
+        pressedStyle={styles.pressedRow}>
+        <RowLayout
+          leading={<CategoryIcon category={category} />}
+          title={category.name}
+          description={description}
+          isSingleLine>
+          <AmountText variant="bodyMedium" amountMinor={amountMinor} isSigned />
+        </RowLayout>
+      </Touchable>
+    </Swipeable>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
-  card: {
+  // Lets the row keep its shadow and slide across the screen's gutter.
+  container: {overflow: 'visible'},
+  row: {
     borderRadius: radius.control,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  clip: {borderRadius: radius.control},
-  row: {backgroundColor: colors.surface},
   pressedRow: {backgroundColor: colors.muted},
 }));

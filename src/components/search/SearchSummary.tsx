@@ -23,16 +23,9 @@ export function SearchSummary({totals}: {totals: EntryTotals}): ReactElement {
   useAnnouncement(label);
   return (
     <Card style={styles.card}>
-      <View accessible role="group" aria-label={label}>
-        <Text variant="label" color="secondaryText">
-          {countText}
-        </Text>
-        <AmountText
-          variant="figure"
-          amountMinor={totalMinor}
-          isSigned
-          isFitted
-        />
+      <View accessible role="group" aria-label={label} style={styles.row}>
+        <Text variant="section">{countText}</Text>
+        <AmountText variant="sheetTitle" amountMinor={totalMinor} isSigned />
       </View>
       {expenseMinor > 0 && extraIncomeMinor > 0 && (
         <Text variant="caption" color="secondaryText">
@@ -44,5 +37,13 @@ export function SearchSummary({totals}: {totals: EntryTotals}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, marginTop: spacing.lg, paddingVertical: spacing.md},
+  // Short, so that matches stay visible above the keyboard.
+  card: {gap: 2, marginTop: spacing.lg, paddingVertical: spacing.md},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -110,6 +110,7 @@ export function CalendarScreen({
                   month={getYearMonth(monthLedger.range.firstDate)}>
                   <MonthGrid
                     days={days}
+                    today={today}
                     selectedDates={selection?.dates}
                     onPressDay={selection?.onToggleDate ?? onOpenDay}
                   />

@@ -103,7 +103,7 @@ export function DayDetailScreen({
             title={
               day.status === 'inProgress' ? 'No entries yet' : 'No entries'
             }
-            message="Spent or received something? Add it below."
+            message="Add what you spent or received."
           />
         }
       />
