@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DayAccruals} from '../../components/calendar/DayAccruals';
 import {DayBalanceCard} from '../../components/calendar/DayBalanceCard';
+import {DayBalanceCardSkeleton} from '../../components/calendar/DayBalanceCardSkeleton';
 import {
   type PagedEntries,
   PagedEntryList,
@@ -58,7 +59,9 @@ export function DayDetailScreen({
 
   if (ledger.isError || !ledger.data) {
     return (
-      <Screen {...header}>
+      <Screen
+        {...header}
+        headerContent={!ledger.isError && <DayBalanceCardSkeleton />}>
         <ScrollBody>
           <LoadableView loadable={ledger}>{() => null}</LoadableView>
         </ScrollBody>
