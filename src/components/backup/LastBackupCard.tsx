@@ -11,7 +11,7 @@ import {useFormatBackupTime} from './useFormatBackupTime';
 const STATUSES = {
   none: {icon: 'smartphone', text: 'No backup from this iPhone'},
   unconfirmed: {icon: 'cloud', text: 'Waiting for iCloud to confirm'},
-  missing: {icon: 'alert-circle', text: 'Not listed in iCloud'},
+  missing: {icon: 'cloud', text: 'Not listed in iCloud yet'},
   uploaded: {icon: 'check-circle', text: 'Safe in your iCloud'},
   pending: {icon: 'upload-cloud', text: 'On this iPhone, waiting to upload'},
   quotaExceeded: {icon: 'alert-circle', text: 'Only on this iPhone'},
