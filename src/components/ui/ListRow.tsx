@@ -10,6 +10,8 @@ interface ListRowProps {
   icon: IconName;
   title: string;
   description?: string;
+  /** Replaces description, and turns it and the icon red. */
+  error?: string;
   value?: string;
   /** The text of an amber badge, such as the tier that unlocks the row. */
   badge?: string;
@@ -21,15 +23,20 @@ export function ListRow({
   icon,
   title,
   description,
+  error,
   value,
   badge,
   onPress,
 }: ListRowProps): ReactElement {
+  const hasError = error !== undefined;
   const content = (
     <RowLayout
-      leading={<IconCircle icon={icon} />}
+      leading={
+        <IconCircle icon={icon} tone={hasError ? 'negative' : 'accent'} />
+      }
       title={title}
-      description={description}>
+      description={error ?? description}
+      descriptionColor={hasError ? 'negative' : 'secondaryText'}>
       {value !== undefined && (
         <Text variant="secondary" color="secondaryText" isCompact>
           {value}
@@ -44,7 +51,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={[title, value, badge].filter(Boolean).join(', ')}
+      label={[title, value, badge, error].filter(Boolean).join(', ')}
       accessibilityHint={description}
       onPress={onPress}>
       {content}

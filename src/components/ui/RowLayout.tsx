@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {ColorName} from '../../styles/colors';
 import {spacing} from '../../styles/layout';
 import {Text} from './Text';
 
@@ -8,6 +9,7 @@ interface RowLayoutProps {
   leading: ReactNode;
   title: string;
   description?: string;
+  descriptionColor?: ColorName;
   /** Cuts the title and the description to one line each. */
   isSingleLine?: boolean;
   /** Shown at the right edge. */
@@ -19,6 +21,7 @@ export function RowLayout({
   leading,
   title,
   description,
+  descriptionColor = 'secondaryText',
   isSingleLine = false,
   children,
 }: RowLayoutProps): ReactElement {
@@ -33,7 +36,7 @@ export function RowLayout({
         {description !== undefined && (
           <Text
             variant="caption"
-            color="secondaryText"
+            color={descriptionColor}
             numberOfLines={numberOfLines}>
             {description}
           </Text>

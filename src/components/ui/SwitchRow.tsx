@@ -11,6 +11,7 @@ interface SwitchRowProps {
   title: string;
   description?: string;
   value: boolean;
+  isDisabled?: boolean;
   onChange(value: boolean): void;
 }
 
@@ -19,6 +20,7 @@ export function SwitchRow({
   title,
   description,
   value,
+  isDisabled = false,
   onChange,
 }: SwitchRowProps): ReactElement {
   const {colors} = useTheme();
@@ -32,7 +34,9 @@ export function SwitchRow({
         <Switch
           aria-label={title}
           color={colors.brand}
+          trackColor={{true: colors.brand}}
           value={value}
+          disabled={isDisabled}
           onValueChange={onChange}
         />
       </View>

@@ -1,11 +1,13 @@
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {AppLockCover} from '../../components/appLock/AppLockCover';
 import {ThemeProvider} from '../../components/ui/ThemeProvider';
 import {AmountFormatContext, RegionContext} from '../../contexts/FormatContext';
 import {createAmountFormat} from '../../domain/money/amountFormat';
 import {getCurrency} from '../../domain/money/currencies';
 import {FailureScreen} from '../../screens/app/FailureScreen';
 import {useAppSelector, usePreference, useSetting} from '../../store/hooks';
+import {useAppLock} from '../appLock/useAppLock';
 import {LifecycleEffects} from './LifecycleEffects';
 import {ToastContainer} from './ToastContainer';
 
@@ -23,6 +25,7 @@ export function SessionContainer({
   const currencyCode = useSetting('currencyCode');
   const storedMinorDigits = useSetting('storedMinorDigits');
   const themePreference = usePreference('theme');
+  const {lockState, retryUnlock} = useAppLock();
   const amountFormat = useMemo(
     () =>
       createAmountFormat(getCurrency(currencyCode), storedMinorDigits, region),
@@ -33,11 +36,14 @@ export function SessionContainer({
     <RegionContext value={region}>
       <AmountFormatContext value={amountFormat}>
         <ThemeProvider preference={themePreference}>
-          <ErrorBoundary FallbackComponent={RenderFailure}>
-            {children}
-            <ToastContainer />
-            <LifecycleEffects />
-          </ErrorBoundary>
+          <AppLockCover lockState={lockState} onUnlock={retryUnlock}>
+            <ErrorBoundary FallbackComponent={RenderFailure}>
+              {children}
+              {/* A toast is announced when it mounts, even under the cover. */}
+              {lockState === 'unlocked' && <ToastContainer />}
+              <LifecycleEffects />
+            </ErrorBoundary>
+          </AppLockCover>
         </ThemeProvider>
       </AmountFormatContext>
     </RegionContext>

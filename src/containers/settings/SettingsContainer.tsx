@@ -13,6 +13,8 @@ import {
   useGetIncomeSourcesQuery,
 } from '../../store/recurringItemsApi';
 import {useUpdatePreferencesMutation} from '../../store/settingsApi';
+import {useAppLockSetting} from '../appLock/useAppLockSetting';
+import {useHasAutoBackupFailed} from '../backup/useHasAutoBackupFailed';
 import {useFailureToast} from '../shared/useFailureToast';
 
 function useLastBackupDate(): LocalDate | null {
@@ -32,6 +34,8 @@ export function SettingsContainer(): ReactElement {
   const currencyCode = useSetting('currencyCode');
   const today = useToday();
   const lastBackupDate = useLastBackupDate();
+  const hasAutoBackupFailed = useHasAutoBackupFailed();
+  const appLock = useAppLockSetting();
   const theme = usePreference('theme');
   const [updatePreferences] = useUpdatePreferencesMutation();
   const reportFailure = useFailureToast();
@@ -44,6 +48,8 @@ export function SettingsContainer(): ReactElement {
       currencyCode={currencyCode}
       today={today}
       lastBackupDate={lastBackupDate}
+      hasAutoBackupFailed={hasAutoBackupFailed}
+      appLock={appLock}
       theme={theme}
       onChangeTheme={nextTheme =>
         reportFailure(updatePreferences({theme: nextTheme}))

@@ -1,4 +1,8 @@
 import type {ReactElement} from 'react';
+import {
+  AppLockRow,
+  type AppLockRowProps,
+} from '../../components/appLock/AppLockRow';
 import {MembershipCard} from '../../components/settings/MembershipCard';
 import {ThemeRow} from '../../components/settings/ThemeRow';
 import {ListGroup} from '../../components/ui/ListGroup';
@@ -40,6 +44,8 @@ interface SettingsScreenProps {
   currencyCode: string;
   today: LocalDate;
   lastBackupDate: LocalDate | null;
+  hasAutoBackupFailed: boolean;
+  appLock: AppLockRowProps;
   theme: ThemePreference;
   onChangeTheme(theme: ThemePreference): void;
   onOpen(destination: SettingsDestination): void;
@@ -65,6 +71,8 @@ export function SettingsScreen({
   currencyCode,
   today,
   lastBackupDate,
+  hasAutoBackupFailed,
+  appLock,
   theme,
   onChangeTheme,
   onOpen,
@@ -109,6 +117,7 @@ export function SettingsScreen({
           <ListRow
             icon="cloud"
             title="iCloud backup"
+            error={hasAutoBackupFailed ? 'Automatic backup failed' : undefined}
             value={hasFeature(tier, 'backup') ? lastBackupText : undefined}
             badge={getTierBadge(tier, 'backup')}
             onPress={() => onOpen('Backup')}
@@ -122,6 +131,7 @@ export function SettingsScreen({
         </ListGroup>
         <ListGroup title="App">
           <ThemeRow value={theme} onChange={onChangeTheme} />
+          <AppLockRow {...appLock} />
           <ListRow
             icon="shield"
             title="Privacy"

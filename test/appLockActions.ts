@@ -1,0 +1,21 @@
+import {DEFAULT_PREFERENCES} from '../src/domain/settings';
+import {savePreferences} from '../src/services/preferences/preferenceStorage';
+import {setAppState} from './renderApp';
+import {createTestDevice, type TestDeviceOptions} from './testDevice';
+
+/** Creates a phone on which the lock is turned on. */
+export async function createLockedDevice(options?: TestDeviceOptions) {
+  const device = await createTestDevice(options);
+  const {biometrics, preferenceStorage} = device.services;
+  await savePreferences(preferenceStorage, {
+    ...DEFAULT_PREFERENCES,
+    isAppLockEnabled: true,
+  });
+  return {...device, showPrompt: jest.spyOn(biometrics, 'showPrompt')};
+}
+
+export async function returnFromBackground() {
+  await setAppState('inactive');
+  await setAppState('background');
+  await setAppState('active');
+}
