@@ -23,6 +23,13 @@ captureState('settings-plus', {
     await scrollDown(page, 600);
   },
 });
+captureState('settings-backup-failed', {
+  parameters: {tier: 'tier2', fault: 'iCloudSignedOut'},
+  async reachState(page) {
+    await openTab(page, 'Settings');
+    await page.getByText('Automatic backup failed').waitFor();
+  },
+});
 captureState('settings-theme', {reachState: page => openRow(page, /^Theme/)});
 captureState('privacy', {reachState: page => openRow(page, 'Privacy')});
 captureState('currency', {reachState: page => openRow(page, /^Currency/)});

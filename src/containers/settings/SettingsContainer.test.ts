@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {Appearance} from 'react-native';
-import {buildFixedCost, buildIncomeSource} from '../../../dev/samples/builders';
-import {launchApp, renderApp} from '../../../test/renderApp';
+import {
+  buildEntry,
+  buildFixedCost,
+  buildIncomeSource,
+} from '../../../dev/samples/builders';
+import {advanceTime, launchApp, renderApp} from '../../../test/renderApp';
 import {createTestDevice} from '../../../test/testDevice';
 import {
   openTab,
@@ -80,6 +84,19 @@ describe('Settings rows', () => {
     await openTab('Settings');
 
     expect(getRow('iCloud backup, Yesterday')).toBeOnTheScreen();
+  });
+
+  it('shows a failed automatic backup', async () => {
+    await renderApp({
+      tier: 'tier2',
+      ledger: {entries: [buildEntry()]},
+      faults: ['iCloudSignedOut'],
+    });
+    await advanceTime(5000);
+
+    await openTab('Settings');
+
+    expect(getRow('iCloud backup, Automatic backup failed')).toBeOnTheScreen();
   });
 
   it('opens the privacy statement', async () => {

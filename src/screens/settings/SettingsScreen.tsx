@@ -118,7 +118,11 @@ export function SettingsScreen({
             icon="cloud"
             title="iCloud backup"
             error={hasAutoBackupFailed ? 'Automatic backup failed' : undefined}
-            value={hasFeature(tier, 'backup') ? lastBackupText : undefined}
+            value={
+              hasFeature(tier, 'backup') && !hasAutoBackupFailed
+                ? lastBackupText
+                : undefined
+            }
             badge={getTierBadge(tier, 'backup')}
             onPress={() => onOpen('Backup')}
           />
