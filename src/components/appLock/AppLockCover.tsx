@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {FullWindowOverlay} from 'react-native-screens';
+import {AppLockContext} from '../../contexts/AppLockContext';
 import type {AppLockState} from '../../domain/appLock';
+import {CoverableView} from '../ui/CoverableView';
 import {LockPanel} from './LockPanel';
 
 interface AppLockCoverProps {
@@ -19,12 +20,8 @@ export function AppLockCover({
 }: AppLockCoverProps): ReactElement {
   const isCovered = lockState !== 'unlocked';
   return (
-    <>
-      {/* If this view were flattened, hiding it would move every native child. */}
-      <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
-        {/* Dialogs render into the nearest host, so they are hidden too. */}
-        <Portal.Host>{children}</Portal.Host>
-      </View>
+    <AppLockContext value={isCovered}>
+      <CoverableView isCovered={isCovered}>{children}</CoverableView>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
           {/* Also covers a share sheet or photo picker that was left open. */}
@@ -35,10 +32,6 @@ export function AppLockCover({
           </FullWindowOverlay>
         </View>
       )}
-    </>
+    </AppLockContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {flex: 1},
-});

@@ -4,6 +4,7 @@ import {Dialog as PaperDialog, Portal} from 'react-native-paper';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import {radius, spacing} from '../../styles/layout';
 import {Button, type ButtonProps} from './Button';
+import {useDialogRegistration} from './DialogHost';
 import {Text} from './Text';
 
 interface DialogProps {
@@ -15,7 +16,10 @@ interface DialogProps {
   onDismiss(): void;
 }
 
-/** A question or a small picker. It is open for as long as it is mounted. */
+/**
+ * A question or a small picker, open for as long as it is mounted. children see
+ * only the contexts above DialogHost.
+ */
 export function Dialog({
   title,
   message,
@@ -25,6 +29,7 @@ export function Dialog({
   onDismiss,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const {isCovered} = useDialogRegistration();
   // Paper fades a dialog in only when `visible` changes after mounting.
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
@@ -38,7 +43,12 @@ export function Dialog({
         visible={isVisible}
         onDismiss={onDismiss}
         style={styles.dialog}>
-        <View role="dialog" aria-label={title} style={styles.frame}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-hidden={isCovered}
+          aria-label={title}
+          style={styles.frame}>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>

@@ -16,7 +16,6 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Also hosts dialogs, which therefore see only the contexts above this one. */
 export function ThemeProvider({
   preference,
   children,

@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {AppLockCover} from '../../components/appLock/AppLockCover';
+import {DialogHost} from '../../components/ui/DialogHost';
 import {ThemeProvider} from '../../components/ui/ThemeProvider';
 import {AmountFormatContext, RegionContext} from '../../contexts/FormatContext';
 import {createAmountFormat} from '../../domain/money/amountFormat';
@@ -38,9 +39,11 @@ export function SessionContainer({
         <ThemeProvider preference={themePreference}>
           <AppLockCover lockState={lockState} onUnlock={retryUnlock}>
             <ErrorBoundary FallbackComponent={RenderFailure}>
-              {children}
-              {/* A toast is announced when it mounts, even under the cover. */}
-              {lockState === 'unlocked' && <ToastContainer />}
+              <DialogHost>
+                {children}
+                {/* A toast is announced when it mounts, even under the cover. */}
+                {lockState === 'unlocked' && <ToastContainer />}
+              </DialogHost>
               <LifecycleEffects />
             </ErrorBoundary>
           </AppLockCover>

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useReducer, useRef, useState} from 'react';
 import {isCameraNeeded} from '../../components/scan/scanState';
+import {useIsAppCovered} from '../../contexts/AppLockContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {useIsInForeground} from '../../hooks/useAppState';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -23,6 +24,8 @@ export function ReceiptScanContainer({
   const {Camera, photoPicker, systemSettings} = useServices();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
+  const isAppCovered = useIsAppCovered();
+  const isVisible = isFocused && isInForeground && !isAppCovered;
   const {permissionStatus, requestPermission} = useCameraPermission();
   const {scan, startScan, resetScan} = useReceiptScan(() => returnAmount(null));
   const camera = useRef<CameraHandle>(null);
@@ -51,7 +54,7 @@ export function ReceiptScanContainer({
       cameraPreview={
         <Camera
           ref={camera}
-          isActive={isFocused && isInForeground && isCameraNeeded(scan)}
+          isActive={isVisible && isCameraNeeded(scan)}
           isTorchOn={isTorchOn}
           onStateChange={reportCameraState}
         />
