@@ -43,11 +43,7 @@ export function createBackupRecordRepository(
       return records.find(record => record.kind === 'undo') ?? null;
     },
 
-    saveRecord(record) {
-      // The column says only who made the file. An undo copy is known by its name.
-      const kind = record.kind === 'manual' ? 'manual' : 'auto';
-      return upsertRows(connection, TABLE, [{...record, kind}]);
-    },
+    saveRecord: record => upsertRows(connection, TABLE, [record]),
 
     async deleteByFileName(fileName) {
       await connection.execute('DELETE FROM backupRecords WHERE fileName = ?', [

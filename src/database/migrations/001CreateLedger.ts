@@ -81,7 +81,7 @@ const STATEMENTS = [
   `CREATE TABLE backupRecords (
     fileName TEXT PRIMARY KEY,
     createdAt INTEGER NOT NULL,
-    kind TEXT NOT NULL CHECK (kind IN ('manual', 'auto')),
+    kind TEXT NOT NULL CHECK (kind IN ('manual', 'auto', 'undo')),
     sizeBytes INTEGER NOT NULL CHECK (sizeBytes > 0),
     schemaVersion INTEGER NOT NULL
   ) STRICT`,
