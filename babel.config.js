@@ -6,4 +6,8 @@ module.exports = {
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro does not tree-shake, so this leaves out unused Paper components.
+    production: {plugins: ['react-native-paper/babel']},
+  },
 };
