@@ -44,3 +44,7 @@ export function formatCount(
 ): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
+
+export function formatEntryCount(entryCount: number): string {
+  return formatCount(entryCount, 'entry', 'entries');
+}

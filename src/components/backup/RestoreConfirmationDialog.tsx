@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import type {BackupIdentity} from '../../domain/backup/backupFile';
-import {formatCount} from '../../domain/text';
+import {formatCount, formatEntryCount} from '../../domain/text';
 import {radius, spacing} from '../../styles/layout';
 import {Dialog} from '../ui/Dialog';
 import {FittedText} from '../ui/FittedText';
@@ -43,7 +43,7 @@ function EntryCount({label, count}: EntryCountProps): ReactElement {
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${formatCount(count, 'entry', 'entries')}`}
+      aria-label={`${label}: ${formatEntryCount(count)}`}
       style={styles.tile}>
       <Text
         variant="captionMedium"

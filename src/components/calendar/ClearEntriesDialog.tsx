@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
-import {
-  describeSelectedDates,
-  formatEntryCount,
-} from '../../domain/calendar/describeDays';
+import {describeSelectedDates} from '../../domain/calendar/describeDays';
+import {formatEntryCount} from '../../domain/text';
 import type {LocalDate} from '../../domain/dates/localDate';
 import {Dialog} from '../ui/Dialog';
 import {Notice} from '../ui/Notice';

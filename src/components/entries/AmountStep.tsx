@@ -101,7 +101,8 @@ export function AmountStep({
       }
       onClose={onClose}>
       <AmountDisplay amountText={draft.amountText} />
-      {homeSummary && (
+      {/* A small phone has room for either a notice or the impact. */}
+      {homeSummary && notice === undefined && !hasFailed && (
         <MaskedAmounts isMasked={areAmountsHidden}>
           <EntryImpact
             draft={draft}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import type {EntryTotals} from '../../domain/reports/ledgerSlice';
-import {formatCount} from '../../domain/text';
+import {formatEntryCount} from '../../domain/text';
 import {spacing} from '../../styles/layout';
 import {AmountText} from '../ui/AmountText';
 import {Card} from '../ui/Card';
@@ -30,7 +30,7 @@ export function ExportFileCard({
         <IconCircle icon="file-text" size={56} />
         <View style={styles.fileTexts}>
           <FittedText variant="figure">
-            {formatCount(totals.entryCount, 'entry', 'entries')}
+            {formatEntryCount(totals.entryCount)}
           </FittedText>
           <Text variant="secondary" color="secondaryText">
             {fileName}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatCount} from '../../domain/text';
+import {formatEntryCount} from '../../domain/text';
 import {Button} from '../ui/Button';
 import {Notice} from '../ui/Notice';
 import {ProgressBar} from '../ui/ProgressBar';
@@ -31,8 +31,7 @@ export function ExportFooter({
           color="secondaryText"
           align="center"
           style={styles.count}>
-          {exportedCount.toLocaleString()} of{' '}
-          {formatCount(entryCount, 'entry', 'entries')}
+          {exportedCount.toLocaleString()} of {formatEntryCount(entryCount)}
         </Text>
         <ProgressBar
           label="Export progress"

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import type {MembershipStatus} from '../../components/membership/MembershipNotice';
 import {RestorePurchasesScreen} from '../../screens/backup/RestorePurchasesScreen';
-import {BILLING_ERROR_CODES} from '../../services/billing/billingService';
 import {useRestorePurchasesMutation} from '../../store/membershipApi';
+import {getFailureStatus} from '../membership/getFailureStatus';
 
 /** Shown only on the free tier, so a request that succeeded has found nothing. */
 export function RestorePurchasesContainer({
@@ -17,12 +17,7 @@ export function RestorePurchasesContainer({
     if (!error) {
       return isSuccess ? {kind: 'nothingToRestore'} : null;
     }
-    const code =
-      BILLING_ERROR_CODES.find(knownCode => knownCode === error.code) ??
-      'saveFailed';
-    return code === 'cancelled'
-      ? null
-      : {kind: 'failed', code, onRetry: restorePurchases};
+    return getFailureStatus(error, restorePurchases, restorePurchases);
   }
 
   return (

@@ -1,24 +1,13 @@
-import type {SerializedError} from '@reduxjs/toolkit';
 import type {MembershipStatus} from '../../components/membership/MembershipNotice';
 import {useServices} from '../../contexts/ServicesContext';
-import type {ProductPrices} from '../../domain/membership/products';
 import type {Entitlement} from '../../domain/membership/tiers';
-import {BILLING_ERROR_CODES} from '../../services/billing/billingService';
+import type {MembershipRequests} from '../../screens/membership/MembershipScreen';
 import {
   useBuyProductMutation,
   useGetPricesQuery,
   useRestorePurchasesMutation,
 } from '../../store/membershipApi';
-
-interface MembershipRequests {
-  prices: ProductPrices;
-  isLoadingPrices: boolean;
-  purchasingProductId: string | undefined;
-  isRestoring: boolean;
-  status: MembershipStatus | null;
-  onBuy(productId: string): void;
-  onRestore(): void;
-}
+import {getFailureStatus} from './getFailureStatus';
 
 /** Runs the Membership screen's requests to the App Store, and reports the latest result. */
 export function useMembershipRequests(
@@ -50,18 +39,6 @@ export function useMembershipRequests(
     }
   }
 
-  function getFailureStatus(
-    error: SerializedError,
-    onRetry: () => void,
-  ): MembershipStatus | null {
-    const code = BILLING_ERROR_CODES.find(known => known === error.code);
-    if (!code) {
-      // The store already holds the purchase, so a restore recovers it.
-      return {kind: 'failed', code: 'saveFailed', onRetry: startRestore};
-    }
-    return code === 'cancelled' ? null : {kind: 'failed', code, onRetry};
-  }
-
   function getPurchaseStatus(): MembershipStatus | null {
     const productId = purchase.originalArgs;
     if (productId === undefined) {
@@ -72,14 +49,18 @@ export function useMembershipRequests(
       return {kind: 'purchased'};
     }
     if (purchase.error) {
-      return getFailureStatus(purchase.error, () => startPurchase(productId));
+      return getFailureStatus(
+        purchase.error,
+        () => startPurchase(productId),
+        startRestore,
+      );
     }
     return purchase.data === 'deferred' ? {kind: 'deferred'} : null;
   }
 
   function getRestoreStatus(): MembershipStatus | null {
     if (restore.error) {
-      return getFailureStatus(restore.error, startRestore);
+      return getFailureStatus(restore.error, startRestore, startRestore);
     }
     if (!restore.isSuccess) {
       return null;
@@ -94,7 +75,7 @@ export function useMembershipRequests(
       return null;
     }
     if (prices.error) {
-      return getFailureStatus(prices.error, prices.refetch);
+      return getFailureStatus(prices.error, prices.refetch, startRestore);
     }
     return offeredProductIds.every(productId => prices.data?.[productId])
       ? null

@@ -7,7 +7,7 @@ import {
   type DaySummary,
   isDayTracked,
 } from '../reports/daySummary';
-import {formatCount} from '../text';
+import {formatCount, formatEntryCount} from '../text';
 
 /** Returns what VoiceOver reads for a calendar cell. */
 export function describeDay(day: DaySummary, format: AmountFormat): string {
@@ -20,10 +20,6 @@ export function describeDay(day: DaySummary, format: AmountFormat): string {
   ]
     .filter(Boolean)
     .join(', ');
-}
-
-export function formatEntryCount(entryCount: number): string {
-  return formatCount(entryCount, 'entry', 'entries');
 }
 
 /** Returns "15 green days, 4 red". */

@@ -18,10 +18,8 @@ import {type Loadable, LoadableView} from '../../components/ui/LoadableView';
 import {Screen} from '../../components/ui/Screen';
 import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
 import {ScrollBody} from '../../components/ui/ScrollBody';
-import {
-  describeDayCounts,
-  formatEntryCount,
-} from '../../domain/calendar/describeDays';
+import {describeDayCounts} from '../../domain/calendar/describeDays';
+import {formatEntryCount} from '../../domain/text';
 import {getYearMonth, type LocalDate} from '../../domain/dates/localDate';
 import {summarizeDays} from '../../domain/reports/daySummary';
 import type {LedgerSlice} from '../../domain/reports/ledgerSlice';

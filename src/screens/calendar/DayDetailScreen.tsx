@@ -15,7 +15,7 @@ import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {SectionHeader} from '../../components/ui/SectionHeader';
 import {StateMessage} from '../../components/ui/StateMessage';
-import {formatEntryCount} from '../../domain/calendar/describeDays';
+import {formatEntryCount} from '../../domain/text';
 import {formatDate} from '../../domain/dates/formatDate';
 import {getYear, type LocalDate} from '../../domain/dates/localDate';
 import {summarizeDay} from '../../domain/reports/daySummary';

@@ -34,11 +34,7 @@ const LOCK_REASONS: Record<Feature, string> = {
   unlimitedIncomeSources: `You can have ${ACTIVE_SOURCE_LIMIT} active income sources at a time, or as many as you like`,
 };
 
-interface MembershipScreenProps {
-  tier: Tier;
-  offers: Offers;
-  /** The feature that led here, for as long as it is locked. */
-  lockedFeature: Feature | undefined;
+export interface MembershipRequests {
   prices: ProductPrices;
   isLoadingPrices: boolean;
   purchasingProductId: string | undefined;
@@ -46,6 +42,13 @@ interface MembershipScreenProps {
   status: MembershipStatus | null;
   onBuy(productId: string): void;
   onRestore(): void;
+}
+
+interface MembershipScreenProps extends MembershipRequests {
+  tier: Tier;
+  offers: Offers;
+  /** The feature that led here, for as long as it is locked. */
+  lockedFeature: Feature | undefined;
   onOpenPrivacy(): void;
   onBack(): void;
 }
