@@ -27,6 +27,15 @@ export const selectOption = (page: Page, name: string | RegExp) =>
 export const openTab = (page: Page, name: string) =>
   pressControl(page, 'tab', name);
 
+/** Returns a step that presses each button in turn. */
+export function pressButtons(...names: (string | RegExp)[]) {
+  return async (page: Page) => {
+    for (const name of names) {
+      await pressButton(page, name);
+    }
+  };
+}
+
 export async function typeAmount(page: Page, keys: string) {
   for (const key of keys) {
     await pressButton(page, key === '.' ? 'Decimal separator' : key);

@@ -1,5 +1,4 @@
 import type {Services} from '../../src/services/services';
-import {createFakeConnectivity} from '../fakes/fakeConnectivity';
 import {createFakeBiometrics} from '../fakes/fakeBiometrics';
 import {FakeSafeAreaProvider} from '../fakes/FakeSafeAreaProvider';
 import {openFaultyConnection} from '../fakes/faultyConnection';
@@ -32,7 +31,9 @@ export async function createPreviewServices(
     clock,
     region: browserRegion,
     haptics: {playHaptic() {}},
-    connectivity: createFakeConnectivity(faults),
+    connectivity: {
+      isOnline: async () => navigator.onLine && !faults.has('offline'),
+    },
     billing: createPreviewBilling(options),
     fileSharing: createPreviewFileSharing(options),
     biometrics: createFakeBiometrics(faults),

@@ -1,16 +1,7 @@
-import type {Page} from '@playwright/test';
 import {captureState} from '../captureState';
-import {pressButton, selectOption} from '../preview';
+import {pressButton, pressButtons, selectOption} from '../preview';
 
 const FIXED_COSTS_LINK = /^(Review fixed costs|Spread rent)/;
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) {
-      await pressButton(page, name);
-    }
-  };
-}
 
 captureState('income-list', {
   isDense: true,

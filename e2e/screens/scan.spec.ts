@@ -1,14 +1,5 @@
-import type {Page} from '@playwright/test';
 import {captureState} from '../captureState';
-import {pressButton} from '../preview';
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) {
-      await pressButton(page, name);
-    }
-  };
-}
+import {pressButtons} from '../preview';
 
 function openScanAndPress(...names: (string | RegExp)[]) {
   return pressButtons('Add entry', 'Shopping', 'Scan a receipt', ...names);
