@@ -79,7 +79,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CsvExport" component={CsvExportContainer} />
             <Stack.Screen name="Membership" component={MembershipContainer} />
             <Stack.Screen name="ReceiptScan" component={ReceiptScanContainer} />
-            <Stack.Group screenOptions={createSheetOptions(colors, height)}>
+            <Stack.Group screenOptions={createSheetOptions(height)}>
               <Stack.Screen name="QuickEntry" component={QuickEntryContainer} />
               <Stack.Screen
                 name="EntryDetail"

@@ -1,19 +1,13 @@
 import {
   CardStyleInterpolators,
-  type StackCardStyleInterpolator,
   type StackNavigationOptions,
   TransitionPresets,
 } from '@react-navigation/stack';
 import {createElement} from 'react';
-import {Animated, Easing, StyleSheet} from 'react-native';
-import type {ThemeColors} from '../styles/colors';
+import {Easing} from 'react-native';
+import {SheetBackdrop} from './SheetBackdrop';
 
 const SHEET_EASING = Easing.out(Easing.cubic);
-
-const interpolateSheet: StackCardStyleInterpolator = props => ({
-  ...CardStyleInterpolators.forVerticalIOS(props),
-  overlayStyle: {opacity: props.current.progress},
-});
 
 export function createCardOptions(
   isMotionReduced: boolean,
@@ -23,20 +17,21 @@ export function createCardOptions(
     animation: isMotionReduced ? 'none' : 'slide_from_right',
     headerShown: false,
     gestureEnabled: true,
+    // A sheet under a card takes this option from that card.
+    cardOverlayEnabled: true,
     cardStyle: {flex: 1},
   };
 }
 
 /** A sheet rises over the dimmed screen below, and drags down to close. */
 export function createSheetOptions(
-  colors: ThemeColors,
   screenHeight: number,
 ): StackNavigationOptions {
   return {
     presentation: 'transparentModal',
     gestureDirection: 'vertical',
     gestureResponseDistance: screenHeight,
-    cardStyleInterpolator: interpolateSheet,
+    cardStyleInterpolator: CardStyleInterpolators.forVerticalIOS,
     transitionSpec: {
       open: {
         animation: 'timing',
@@ -47,14 +42,6 @@ export function createSheetOptions(
         config: {duration: 240, easing: SHEET_EASING},
       },
     },
-    cardOverlayEnabled: true,
-    cardOverlay: ({style}) =>
-      createElement(Animated.View, {
-        style: [
-          StyleSheet.absoluteFill,
-          {backgroundColor: colors.backdrop},
-          style,
-        ],
-      }),
+    cardOverlay: () => createElement(SheetBackdrop),
   };
 }
