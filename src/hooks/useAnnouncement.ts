@@ -5,7 +5,10 @@ import {AccessibilityInfo} from 'react-native';
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // Queued, so that it does not cut off a dialog's title or another message.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [message]);
 }

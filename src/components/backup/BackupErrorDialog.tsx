@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Dialog} from '../ui/Dialog';
 import {describeBackupError} from './describeBackupError';
 
@@ -15,7 +14,6 @@ export function BackupErrorDialog({
   onDismiss,
 }: BackupErrorDialogProps): ReactElement {
   const {title, message, canRetry} = describeBackupError(errorCode);
-  useAnnouncement(title);
   return (
     <Dialog
       title={title}

@@ -56,6 +56,9 @@ export function AmountStep({
 }: AmountStepProps): ReactElement {
   const amountMinor = getDraftAmount(draft, useAmountFormat());
   const isKeyboardVisible = useIsKeyboardVisible();
+  // On a small phone, the impact would push the note out of view.
+  const hasRoomForImpact =
+    !isKeyboardVisible && notice === undefined && !hasFailed;
   return (
     <Sheet
       leading={
@@ -101,8 +104,7 @@ export function AmountStep({
       }
       onClose={onClose}>
       <AmountDisplay amountText={draft.amountText} />
-      {/* A small phone has room for either a notice or the impact. */}
-      {homeSummary && notice === undefined && !hasFailed && (
+      {homeSummary && hasRoomForImpact && (
         <MaskedAmounts isMasked={areAmountsHidden}>
           <EntryImpact
             draft={draft}

@@ -1,8 +1,10 @@
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {Keyboard, ScrollView, View} from 'react-native';
+import {Keyboard, ScrollView, useWindowDimensions, View} from 'react-native';
 import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import {radius, spacing} from '../../styles/layout';
+import {AutoFocusView} from './AutoFocusView';
 import {Button, type ButtonProps} from './Button';
 import {useDialogRegistration} from './DialogHost';
 import {Text} from './Text';
@@ -30,11 +32,21 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const {isCovered} = useDialogRegistration();
+  const {height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // On iOS, Paper would resolve a percentage against the dialog's own height.
+  const maxHeight = height - insets.top - insets.bottom - 2 * spacing.md;
   // Paper fades a dialog in only when `visible` changes after mounting.
   const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => setIsVisible(true), []);
+
   useEffect(() => {
     Keyboard.dismiss();
-    setIsVisible(true);
+    // The navigator refocuses a text input after a blocked back swipe.
+    const subscription = Keyboard.addListener('keyboardWillShow', () =>
+      Keyboard.dismiss(),
+    );
+    return () => subscription.remove();
   }, []);
 
   return (
@@ -42,7 +54,7 @@ export function Dialog({
       <PaperDialog
         visible={isVisible}
         onDismiss={onDismiss}
-        style={styles.dialog}>
+        style={[styles.dialog, {maxHeight}]}>
         <View
           role="dialog"
           aria-modal
@@ -52,7 +64,7 @@ export function Dialog({
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
-            <View style={styles.texts}>
+            <AutoFocusView style={styles.texts}>
               <Text variant="sheetTitle" align="center" role="heading">
                 {title}
               </Text>
@@ -61,7 +73,7 @@ export function Dialog({
                   {message}
                 </Text>
               )}
-            </View>
+            </AutoFocusView>
             {children}
           </ScrollView>
           <View style={styles.actions}>
@@ -76,7 +88,6 @@ export function Dialog({
 
 const useStyles = createThemedStyles(colors => ({
   dialog: {
-    maxHeight: '96%',
     marginHorizontal: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,

@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import {GUTTER, MIN_TOUCH_SIZE, radius, spacing} from '../../styles/layout';
+import {AutoFocusView} from './AutoFocusView';
 
 interface SheetProps {
   leading: ReactNode;
@@ -26,8 +27,13 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may cover that padding.
+      keyboardVerticalOffset={spacing.md - paddingBottom}
+      style={styles.container}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -35,15 +41,14 @@ export function Sheet({
         style={[styles.backdrop, {minHeight: insets.top + spacing.sm}]}
       />
       <View
+        // The escape gesture skips a view whose children are flattened out of it.
+        collapsable={false}
         onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          {paddingBottom: Math.max(insets.bottom, spacing.md)},
-        ]}>
+        style={[styles.sheet, {paddingBottom}]}>
         <View style={styles.grabber} />
         <View style={styles.header}>
           <View style={styles.headerSide}>{leading}</View>
-          <View style={styles.title}>{title}</View>
+          <AutoFocusView style={styles.title}>{title}</AutoFocusView>
           <View style={styles.headerSide}>{trailing}</View>
         </View>
         <ScrollView
