@@ -1,27 +1,35 @@
 import {type ReactElement, useEffect} from 'react';
+import {Keyboard} from 'react-native';
 import {Toast} from '../../components/ui/Toast';
 import type {EntryChange} from '../../domain/entries/entry';
+import {useIsScreenReaderEnabled} from '../../hooks/useIsScreenReaderEnabled';
 import {useApplyEntryChangeMutation} from '../../store/entriesApi';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {dismissToast, showToast} from '../../store/toastSlice';
 
 const TOAST_DURATION_MS = 7000;
+/** Time to hear the message and then navigate to Undo. */
+const SCREEN_READER_UNDO_DURATION_MS = 30_000;
 
 export function ToastContainer(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
   const [applyEntryChange] = useApplyEntryChangeMutation();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const durationMs =
+    isScreenReaderEnabled && toast?.undoChange
+      ? SCREEN_READER_UNDO_DURATION_MS
+      : TOAST_DURATION_MS;
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    const timeoutId = setTimeout(
-      () => dispatch(dismissToast()),
-      TOAST_DURATION_MS,
-    );
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
+    const timeoutId = setTimeout(() => dispatch(dismissToast()), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [dispatch, toast]);
+  }, [dispatch, durationMs, toast]);
 
   async function applyUndo(undoChange: EntryChange): Promise<void> {
     dispatch(dismissToast());
