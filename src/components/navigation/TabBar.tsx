@@ -47,6 +47,8 @@ export function TabBar({
               role="tab"
               aria-selected={index === selectedIndex}
               label={name}
+              // iOS has no trait for the tab role.
+              accessibilityHint={`Tab ${index + 1} of ${items.length}`}
               haptic="selection"
               onPress={() => onSelect(name)}
               style={[

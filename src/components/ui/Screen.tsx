@@ -11,7 +11,10 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   return (
-    <ScreenLayout header={<ScreenHeader {...headerProps} />} footer={footer}>
+    <ScreenLayout
+      header={<ScreenHeader {...headerProps} />}
+      footer={footer}
+      onBack={headerProps.onBack}>
       {children}
     </ScreenLayout>
   );

@@ -10,17 +10,23 @@ export interface ScreenLayoutProps {
   footer?: ReactNode;
   /** A ScrollBody or a virtualised list. */
   children: ReactNode;
+  /** Called by VoiceOver's escape gesture. */
+  onBack?(): void;
 }
 
 export function ScreenLayout({
   header,
   footer,
   children,
+  onBack,
 }: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.screen}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={onBack}
+      style={styles.screen}>
       {header}
       <View style={styles.body}>{children}</View>
       {Boolean(footer) && (

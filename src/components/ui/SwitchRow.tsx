@@ -32,7 +32,8 @@ export function SwitchRow({
       {/* On iOS a Switch aligns itself to the top of a row. */}
       <View>
         <Switch
-          aria-label={title}
+          // The native switch ignores aria-label.
+          accessibilityLabel={title}
           color={colors.brand}
           trackColor={{true: colors.brand}}
           value={value}
