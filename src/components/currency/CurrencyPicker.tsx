@@ -56,8 +56,8 @@ export function CurrencyPicker({
             }}
           />
         }
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="interactive"
+        // A list that mounts under an open keyboard gets no keyboard inset.
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         windowSize={5}
         contentContainerStyle={[styles.list, {paddingBottom: insets.bottom}]}

@@ -120,7 +120,6 @@ export function PagedEntryList({
       onEndReached={onLoadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{disabled: true}}
-      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}

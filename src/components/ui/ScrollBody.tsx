@@ -5,16 +5,25 @@ import {GUTTER, spacing} from '../../styles/layout';
 
 interface ScrollBodyProps {
   ref?: Ref<ComponentRef<typeof ScrollView>>;
+  /**
+   * Keeps children clear of the keyboard. It is off by default because a number
+   * pad also scrolls every adjusting view on the screens below its own.
+   */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
-/** A screen's scrolling column, clear of the home indicator and the keyboard. */
-export function ScrollBody({ref, children}: ScrollBodyProps): ReactElement {
+/** A screen's scrolling column, clear of the home indicator. */
+export function ScrollBody({
+  ref,
+  avoidsKeyboard = false,
+  children,
+}: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
       ref={ref}
-      automaticallyAdjustKeyboardInsets
+      automaticallyAdjustKeyboardInsets={avoidsKeyboard}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

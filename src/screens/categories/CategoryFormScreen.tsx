@@ -47,7 +47,7 @@ export function CategoryFormScreen({
         />
       }
       footer={<FormFooter saveLabel="Save" submission={submission} />}>
-      <ScrollBody>
+      <ScrollBody avoidsKeyboard>
         <CategoryFields namePlaceholder={namePlaceholder} />
       </ScrollBody>
     </Screen>

@@ -30,6 +30,7 @@ export function OnboardingIncomeScreen({
 }: OnboardingIncomeScreenProps): ReactElement {
   return (
     <ScreenLayout
+      onBack={onBack}
       header={
         <WelcomeHeader
           stepNumber={2}
@@ -50,7 +51,7 @@ export function OnboardingIncomeScreen({
       footer={
         <FormFooter saveLabel="Save and start" submission={submission} />
       }>
-      <ScrollBody>
+      <ScrollBody avoidsKeyboard>
         <IncomeFields today={today} />
       </ScrollBody>
     </ScreenLayout>

@@ -41,7 +41,7 @@ export function FixedCostFormScreen({
         <AverageRateCard dailyMinor={terms ? calculateDailyAmount(terms) : 0} />
       }
       footer={<FormFooter saveLabel="Save" submission={submission} />}>
-      <ScrollBody>
+      <ScrollBody avoidsKeyboard>
         <TermsFields
           namePlaceholder="Rent, insurance, streaming…"
           amountLabel="Amount"

@@ -31,7 +31,7 @@ export function IncomeFormScreen({
       onBack={onBack}
       headerContent={<IncomeRateCard terms={terms} />}
       footer={<FormFooter saveLabel="Save" submission={submission} />}>
-      <ScrollBody>
+      <ScrollBody avoidsKeyboard>
         <IncomeFields today={today} />
       </ScrollBody>
     </Screen>

@@ -41,7 +41,7 @@ export function SearchScreen({
         />
       }>
       {results ?? (
-        <ScrollBody>
+        <ScrollBody avoidsKeyboard>
           <StateMessage
             icon="search"
             title="Find any entry"
