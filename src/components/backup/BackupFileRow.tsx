@@ -4,6 +4,7 @@ import {useRegion} from '../../contexts/FormatContext';
 import type {BackupFile} from '../../domain/backup/backupFile';
 import {formatFileSize} from '../../domain/backup/formatFileSize';
 import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
+import {maxFontScale} from '../../styles/typography';
 import {Icon} from '../ui/Icon';
 import {IconCircle} from '../ui/IconCircle';
 import {Text} from '../ui/Text';
@@ -33,7 +34,10 @@ export function BackupFileRow({
 }: BackupFileRowProps): ReactElement {
   const {decimalSeparator} = useRegion();
   const formatBackupTime = useFormatBackupTime();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    maxFontScale.body,
+  );
   const {text: uploadText, icon, tone} = UPLOAD_STATES[file.uploadState];
   const timeText = formatBackupTime(file.createdAt);
   const kindText = file.kind === 'auto' ? 'Automatic' : 'Manual';
