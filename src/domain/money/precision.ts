@@ -7,6 +7,11 @@ export interface AmountPrecision {
 
 export type AmountSign = 'positive' | 'negative' | 'zero';
 
+/** A sum of daily amounts can fall this far short of an exact half. */
+const RELATIVE_TOLERANCE = 4 * Number.EPSILON;
+/** Keeps the tolerance from changing a very large amount. */
+const MAX_TOLERANCE_UNITS = 0.001;
+
 /** Returns the stored value of the smallest amount that can be displayed. */
 export function getDisplayUnitMinor(precision: AmountPrecision): number {
   'worklet';
@@ -20,7 +25,12 @@ export function roundAmount(
 ): number {
   'worklet';
   const unitMinor = getDisplayUnitMinor(precision);
-  const magnitude = Math.round(Math.abs(amountMinor) / unitMinor) * unitMinor;
+  const unitCount = Math.abs(amountMinor) / unitMinor;
+  const toleranceUnits = Math.min(
+    unitCount * RELATIVE_TOLERANCE,
+    MAX_TOLERANCE_UNITS,
+  );
+  const magnitude = Math.round(unitCount + toleranceUnits) * unitMinor;
   return amountMinor < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 

@@ -41,6 +41,21 @@ describe('calculateTotals', () => {
     },
   );
 
+  it('rounds half of 1,147.01 up despite floating-point error', async () => {
+    const wage = buildIncomeSource({
+      amountMinor: 114_701,
+      cycle: 'weekly',
+      workDays: [4, 5],
+    });
+
+    const totals = await readTotals(
+      {incomeSources: [wage]},
+      getDayRange('2027-01-21'),
+    );
+
+    expect(totals.earnedMinor).toBe(57_351);
+  });
+
   it('counts today in full and no later day', async () => {
     const totals = await readTotals(
       {incomeSources: [buildIncomeSource()]},
