@@ -1,5 +1,6 @@
 import {
   applyTerms,
+  hasDaysBefore,
   moveStartDate,
   pausePeriods,
   resumePeriods,
@@ -17,6 +18,14 @@ function buildPeriod(
     endDate: endMonth && `2027-${endMonth}-01`,
   };
 }
+
+describe('hasDaysBefore', () => {
+  it('ignores an empty period', () => {
+    expect(hasDaysBefore([buildPeriod(3000, '01', '01')], '2027-06-01')).toBe(
+      false,
+    );
+  });
+});
 
 describe('applyTerms', () => {
   const raise = {amountMinor: 3600};
@@ -56,6 +65,20 @@ describe('applyTerms', () => {
 
     expect(periods).toEqual([
       buildPeriod(3000, '01', '03'),
+      buildPeriod(3600, '06', '06'),
+    ]);
+  });
+
+  it('keeps an effectiveDate between a pause and a scheduled raise', () => {
+    const periods = applyTerms(
+      [buildPeriod(3000, '01', '03'), buildPeriod(3100, '06', '06')],
+      raise,
+      '2027-04-01',
+    );
+
+    expect(periods).toEqual([
+      buildPeriod(3000, '01', '03'),
+      buildPeriod(3600, '04', '04'),
       buildPeriod(3600, '06', '06'),
     ]);
   });
@@ -106,6 +129,25 @@ describe('resumePeriods', () => {
       buildPeriod(3600, '06', null),
     ]);
   });
+
+  it('keeps the date of a raise during the pause', () => {
+    const periods = resumePeriods(
+      [buildPeriod(3000, '01', '03'), buildPeriod(3600, '04', '04')],
+      '2027-06-01',
+    );
+
+    expect(periods).toEqual([
+      buildPeriod(3000, '01', '03'),
+      buildPeriod(3600, '04', '04'),
+      buildPeriod(3600, '06', null),
+    ]);
+  });
+
+  it('starts today when no earlier day was counted', () => {
+    expect(
+      resumePeriods([buildPeriod(3000, '01', '01')], '2027-03-01'),
+    ).toEqual([buildPeriod(3000, '03', null)]);
+  });
 });
 
 describe('moveStartDate', () => {
@@ -124,6 +166,18 @@ describe('moveStartDate', () => {
   it('drops the days before a later date', () => {
     expect(moveStartDate(periods, '2027-08-01')).toEqual([
       buildPeriod(3600, '08', null),
+    ]);
+  });
+
+  it('keeps a date between a pause and a scheduled raise', () => {
+    const pausedPeriods = [
+      buildPeriod(3000, '01', '03'),
+      buildPeriod(3600, '06', '06'),
+    ];
+
+    expect(moveStartDate(pausedPeriods, '2027-04-01')).toEqual([
+      buildPeriod(3000, '04', '04'),
+      buildPeriod(3600, '06', '06'),
     ]);
   });
 

@@ -78,36 +78,41 @@ export function hasDaysBefore(
   );
 }
 
+/**
+ * Divides periods at date. When date falls in a pause, laterPeriods starts with
+ * an empty period, which holds the terms that a resume would continue.
+ */
+function splitPeriods<Terms>(
+  periods: readonly Period<Terms>[],
+  date: LocalDate,
+): {earlierPeriods: Period<Terms>[]; laterPeriods: Period<Terms>[]} {
+  const startedPeriods = periods.filter(period => period.startDate < date);
+  const laterPeriods = periods.slice(startedPeriods.length);
+  const dividedPeriod = startedPeriods.at(-1);
+  if (dividedPeriod && laterPeriods[0]?.startDate !== date) {
+    const endDate = hasEndedBy(dividedPeriod, date)
+      ? date
+      : dividedPeriod.endDate;
+    laterPeriods.unshift({...dividedPeriod, startDate: date, endDate});
+  }
+  return {earlierPeriods: pausePeriods(startedPeriods, date), laterPeriods};
+}
+
 /** Applies terms from effectiveDate on. Earlier days and pauses are unchanged. */
 export function applyTerms<Terms>(
   periods: readonly Period<Terms>[],
   terms: Terms,
   effectiveDate: LocalDate,
 ): Period<Terms>[] {
-  const lastPeriod = getLastPeriod(periods);
-  if (
-    lastPeriod.startDate < effectiveDate &&
-    hasEndedBy(lastPeriod, effectiveDate)
-  ) {
-    // An empty period holds the terms of a paused item until it is resumed.
-    return [
-      ...periods,
-      {...terms, startDate: effectiveDate, endDate: effectiveDate},
-    ];
-  }
-  return periods.flatMap(period => {
-    const {startDate, endDate} = period;
-    if (startDate >= effectiveDate) {
-      return [{...terms, startDate, endDate}];
-    }
-    if (hasEndedBy(period, effectiveDate)) {
-      return [period];
-    }
-    return [
-      {...period, endDate: effectiveDate},
-      {...terms, startDate: effectiveDate, endDate},
-    ];
-  });
+  const {earlierPeriods, laterPeriods} = splitPeriods(periods, effectiveDate);
+  return [
+    ...earlierPeriods,
+    ...laterPeriods.map(({startDate, endDate}) => ({
+      ...terms,
+      startDate,
+      endDate,
+    })),
+  ];
 }
 
 /** Extends the first period back to startDate, or drops the days before it. */
@@ -121,15 +126,7 @@ export function moveStartDate<Terms>(
       index === 0 ? {...period, startDate} : period,
     );
   }
-  const remainingPeriods = periods
-    .filter(period => !hasEndedBy(period, startDate))
-    .map(period => ({
-      ...period,
-      startDate: getLaterDate(period.startDate, startDate),
-    }));
-  return remainingPeriods.length > 0
-    ? remainingPeriods
-    : [{...getLastPeriod(periods), startDate, endDate: startDate}];
+  return splitPeriods(periods, startDate).laterPeriods;
 }
 
 /** Stops accrual from today on. Periods that start later become empty. */
@@ -149,18 +146,16 @@ export function resumePeriods<Terms>(
   periods: readonly Period<Terms>[],
   today: LocalDate,
 ): Period<Terms>[] {
-  const pausedPeriods = pausePeriods(periods, today);
-  const started = pausedPeriods.filter(period => period.startDate <= today);
-  const scheduled = pausedPeriods.filter(period => period.startDate > today);
-  const continued = started
-    .slice(-1)
-    .map(period => ({...period, startDate: today}));
-  const reopened = [...continued, ...scheduled];
+  const {earlierPeriods, laterPeriods} = splitPeriods(periods, today);
   return [
-    ...started.filter(period => !isPeriodEmpty(period)),
-    ...reopened.map((period, index) => ({
+    // Dropping the leading empty periods moves the start to the first counted day.
+    ...earlierPeriods.filter(
+      period =>
+        !isPeriodEmpty(period) || hasDaysBefore(periods, period.startDate),
+    ),
+    ...laterPeriods.map((period, index) => ({
       ...period,
-      endDate: reopened[index + 1]?.startDate ?? null,
+      endDate: laterPeriods[index + 1]?.startDate ?? null,
     })),
   ];
 }
