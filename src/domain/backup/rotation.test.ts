@@ -45,14 +45,14 @@ describe('selectExpiredFiles', () => {
     expect(selectExpiredTimes(files, 31)).toEqual([]);
   });
 
-  it('keeps the newest uploaded file behind 30 that are not uploaded', () => {
-    const files = [
-      ...buildFiles(32, 3, {uploadState: 'pending'}),
-      ...buildFiles(2, 1),
-    ];
+  it.each(['pending', 'quotaExceeded', 'failed'] as const)(
+    'keeps the newest uploaded file behind 30 in the state %s',
+    uploadState => {
+      const files = [...buildFiles(32, 3, {uploadState}), ...buildFiles(2, 1)];
 
-    expect(selectExpiredTimes(files, 32)).toEqual([1]);
-  });
+      expect(selectExpiredTimes(files, 32)).toEqual([1]);
+    },
+  );
 
   it('keeps the verified file when a clock change makes it the oldest', () => {
     expect(selectExpiredTimes(buildFiles(31, 1), 1)).toEqual([2]);

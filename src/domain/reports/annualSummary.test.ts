@@ -52,6 +52,12 @@ describe('createAnnualSummary', () => {
     expect(summary.longestStreakDayCount).toBe(35);
   });
 
+  it('leaves today out of a streak', async () => {
+    const summary = await readSummary({incomeSources}, '2027-01-10');
+
+    expect(summary.longestStreakDayCount).toBe(9);
+  });
+
   it('picks the best month by balance, not by savings rate', async () => {
     const entries = [
       buildEntry({localDate: '2027-01-05', amountMinor: 50_000}),
