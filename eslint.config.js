@@ -111,5 +111,19 @@ module.exports = [
     ['containers', 'database', 'navigation', 'store'],
     [ADAPTER_IMPORTS, STATE_LIBRARY_IMPORTS],
   ),
+  ...['hooks', 'contexts'].map(layer =>
+    restrictLayer(
+      layer,
+      [
+        'components',
+        'containers',
+        'database',
+        'navigation',
+        'screens',
+        'store',
+      ],
+      [ADAPTER_IMPORTS, STATE_LIBRARY_IMPORTS],
+    ),
+  ),
   restrictLayer('containers', ['database'], [ADAPTER_IMPORTS]),
 ];

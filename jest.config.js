@@ -17,8 +17,10 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   // Fake timers drive the clock, the frame callback and timeouts.
   fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask']},
   testMatch: ['<rootDir>/**/*.test.ts?(x)'],

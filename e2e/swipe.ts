@@ -3,7 +3,7 @@ import type {Locator} from '@playwright/test';
 const STEP_COUNT = 10;
 
 /**
- * Drags a finger from the centre of target; a negative distance goes left. A
+ * Drags a finger from the center of target; a negative distance goes left. A
  * mouse drag would not do, because its release also clicks target.
  */
 export async function swipeHorizontally(target: Locator, distance: number) {

@@ -1,6 +1,5 @@
 import {DEFAULT_PREFERENCES} from '../src/domain/settings';
 import {savePreferences} from '../src/services/preferences/preferenceStorage';
-import {setAppState} from './renderApp';
 import {createTestDevice, type TestDeviceOptions} from './testDevice';
 
 /** Creates a phone on which the lock is turned on. */
@@ -12,10 +11,4 @@ export async function createLockedDevice(options?: TestDeviceOptions) {
     isAppLockEnabled: true,
   });
   return {...device, showPrompt: jest.spyOn(biometrics, 'showPrompt')};
-}
-
-export async function returnFromBackground() {
-  await setAppState('inactive');
-  await setAppState('background');
-  await setAppState('active');
 }

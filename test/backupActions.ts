@@ -1,4 +1,4 @@
-import {advanceTime, launchApp, setAppState} from './renderApp';
+import {advanceTime, launchApp} from './renderApp';
 import type {TestDevice} from './testDevice';
 import {openTab, pressButton} from './userActions';
 
@@ -16,9 +16,4 @@ export async function launchOnBackupScreen(device: TestDevice) {
 
 export function waitForAutoBackup() {
   return advanceTime(AUTO_BACKUP_WAIT_MS);
-}
-
-export async function returnToForeground() {
-  await setAppState('background');
-  await setAppState('active');
 }

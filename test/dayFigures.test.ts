@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import fc from 'fast-check';
-import {readLedgerSlice} from '../src/database/operations/readLedgerSlice';
+import {readLedgerAggregate} from '../src/database/operations/readLedgerAggregate';
 import {formatDate} from '../src/domain/dates/formatDate';
 import {
   type DateRange,
@@ -64,7 +64,8 @@ describe('the figures of each day of a generated ledger', () => {
           const calendarBalances = dayNames.map(readAmount);
           const dayDetailBalances = await readDayDetailBalances(dayNames);
           await openTab('Report');
-          const reportBalances = dayNames.map(readAmount);
+          const barNames = [...dayNames.slice(0, -1), /^Today, by midnight/];
+          const reportBalances = barNames.map(readAmount);
           screen.unmount();
 
           expect(dayDetailBalances).toEqual(calendarBalances);
@@ -88,7 +89,7 @@ describe('the figures of each day of a generated ledger', () => {
       fc.asyncProperty(ledgerArbitrary, async ledger => {
         const repositories = await createInMemoryRepositories(ledger);
         const readSlice = (range: DateRange) =>
-          readLedgerSlice(repositories, range, today);
+          readLedgerAggregate(repositories, range, today);
 
         const singleDays = await Promise.all(
           listDates(january).map(async date =>

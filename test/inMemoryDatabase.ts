@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 import {createSqlJsConnection} from '../dev/fakes/sqlJsConnection';
 import {type SampleLedger, saveSampleLedger} from '../dev/samples/sampleLedger';
 import {openDatabase} from '../src/database/database';
-import {readLedgerSlice} from '../src/database/operations/readLedgerSlice';
+import {readLedgerAggregate} from '../src/database/operations/readLedgerAggregate';
 import {createRepositories} from '../src/database/repositories';
 import type {DateRange} from '../src/domain/dates/localDate';
 
@@ -22,12 +22,12 @@ export async function createInMemoryRepositories(ledger: SampleLedger = {}) {
 }
 
 /** Stores ledger and reads range back, as a report would. */
-export async function createLedgerSlice(
+export async function createLedgerAggregate(
   ledger: SampleLedger,
   range: DateRange,
   today: string,
 ) {
-  return readLedgerSlice(
+  return readLedgerAggregate(
     await createInMemoryRepositories(ledger),
     range,
     today,

@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import {createFakeConnectivity} from '../dev/fakes/fakeConnectivity';
 import {createFakeBilling} from '../dev/fakes/fakeBilling';
 import {createFakeFileSharing} from '../dev/fakes/fakeFileSharing';
@@ -63,6 +64,7 @@ export async function createTestDevice({
     clock,
     region: {getRegionSettings: () => region},
     haptics: {playHaptic: jest.fn()},
+    screenReader: AccessibilityInfo,
     connectivity: createFakeConnectivity(faults),
     billing: createFakeBilling(faults, tier),
     fileSharing: createFakeFileSharing(faults),

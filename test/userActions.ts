@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {launchApp, waitUntilSettled} from './renderApp';
+import {launchApp, setAppState, waitUntilSettled} from './renderApp';
 import type {TestDevice} from './testDevice';
 
 type Name = string | RegExp;
@@ -51,4 +51,22 @@ export async function addExpense(categoryName: string, keys: string) {
 export async function restartApp(device: TestDevice) {
   screen.unmount();
   await launchApp(device);
+}
+
+export async function performAccessibilityAction(
+  buttonName: Name,
+  actionName: string,
+) {
+  fireEvent(
+    screen.getByRole('button', {name: buttonName}),
+    'accessibilityAction',
+    {nativeEvent: {actionName}},
+  );
+  await waitUntilSettled();
+}
+
+export async function returnFromBackground() {
+  await setAppState('inactive');
+  await setAppState('background');
+  await setAppState('active');
 }

@@ -62,7 +62,7 @@ export function createFakeBilling(faults: Faults, tier: Tier): FakeBilling {
       }
       throwOnFault('paymentsRestricted', 'paymentsRestricted');
       throwOnFault('offline', 'offline');
-      throwOnFault('storeRefusal', 'storeRefused');
+      throwOnFault('storeRefused', 'storeRefused');
       return call();
     });
   }

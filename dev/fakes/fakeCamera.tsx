@@ -14,8 +14,8 @@ export function createFakeCamera(
 ): ComponentType<CameraProps> {
   async function capturePhoto() {
     await waitForDelay(CAPTURE_DELAY_MS);
-    if (faults.has('captureFailure')) {
-      throw new Error('capturePhoto failed: fault captureFailure is set');
+    if (faults.has('captureFailed')) {
+      throw new Error('capturePhoto failed: fault captureFailed is set');
     }
     return createImageFile();
   }

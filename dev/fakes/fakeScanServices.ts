@@ -67,7 +67,7 @@ function createFakeTextRecognizer(
           : RECOGNITION_DELAY_MS,
       );
       const filePaths = await temporaryFiles.listFiles();
-      if (faults.has('photoUnreadable') || !filePaths.includes(imagePath)) {
+      if (faults.has('unreadableImage') || !filePaths.includes(imagePath)) {
         throw new AppError(
           'unreadableImage',
           `imagePath ${imagePath} cannot be decoded`,

@@ -10,7 +10,7 @@ export const FAULTS = [
   // App Store
   'storeSlow',
   'storeTimeout',
-  'storeRefusal',
+  'storeRefused',
   'storeSignedOut',
   'paymentsRestricted',
   'productMissing',
@@ -34,9 +34,9 @@ export const FAULTS = [
   'cameraDenied',
   'cameraRestricted',
   'noCamera',
-  'captureFailure',
+  'captureFailed',
   'photoCancelled',
-  'photoUnreadable',
+  'unreadableImage',
   'recognitionSlow',
   'noAmount',
   // Face ID

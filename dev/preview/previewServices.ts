@@ -31,6 +31,7 @@ export async function createPreviewServices(
     clock,
     region: browserRegion,
     haptics: {playHaptic() {}},
+    screenReader: {isScreenReaderEnabled: async () => false},
     connectivity: {
       isOnline: async () => navigator.onLine && !faults.has('offline'),
     },

@@ -3,7 +3,7 @@ import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
 import {App} from '../../src/App';
-import {createDirectoryBackupStorage} from '../../src/services/backup/iosLocalBackupStorage';
+import {createDirectoryBackupStorage} from '../../src/services/backup/iosDirectoryBackupStorage';
 import {createIosServices} from '../../src/services/iosServices';
 import type {Services} from '../../src/services/services';
 import {createFakeBilling} from '../fakes/fakeBilling';

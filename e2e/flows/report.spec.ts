@@ -3,7 +3,7 @@ import {openApp, openTab} from '../preview';
 import {swipeHorizontally} from '../swipe';
 
 const DONUT_LEFT = {x: 10, y: 66};
-const DONUT_CENTRE = {x: 66, y: 66};
+const DONUT_CENTER = {x: 66, y: 66};
 
 async function openReport(page: Page, scenario: string) {
   await openApp(page, {scenario, now: '2027-01-21T10:00'});
@@ -29,7 +29,7 @@ test('touching a donut slice shows its name, amount and share', async ({
   await expect(donut).toHaveText('Shopping$50.0038.5%');
 });
 
-test('touching the centre of the donut shows the total again', async ({
+test('touching the center of the donut shows the total again', async ({
   page,
 }) => {
   await openReport(page, 'deficit');
@@ -37,7 +37,7 @@ test('touching the centre of the donut shows the total again', async ({
   await donut.click({position: DONUT_LEFT});
   await donut.getByText('Shopping').waitFor();
 
-  await donut.click({position: DONUT_CENTRE});
+  await donut.click({position: DONUT_CENTER});
 
   await expect(donut).toHaveText('$130.00spent');
 });

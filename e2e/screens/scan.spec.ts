@@ -56,7 +56,7 @@ captureState('scan-denied', {
   reachState: openScanAndPress(),
 });
 captureState('scan-denied-unreadable', {
-  parameters: {fault: 'cameraDenied,photoUnreadable'},
+  parameters: {fault: 'cameraDenied,unreadableImage'},
   isDense: true,
   reachState: openScanAndPress('Choose a photo'),
 });
@@ -69,10 +69,10 @@ captureState('scan-no-camera', {
   reachState: openScanAndPress(),
 });
 captureState('scan-capture-failed', {
-  parameters: {fault: 'captureFailure'},
+  parameters: {fault: 'captureFailed'},
   reachState: openScanAndPress('Take photo'),
 });
 captureState('scan-unreadable', {
-  parameters: {fault: 'photoUnreadable'},
+  parameters: {fault: 'unreadableImage'},
   reachState: openScanAndPress('Choose a photo'),
 });

@@ -5,7 +5,8 @@ import {upsertRows} from './sqlHelpers';
 export interface BackupRecordRepository {
   /** Returns the records of files in iCloud, newest first. */
   listBackups(): Promise<BackupRecord[]>;
-  findUndoCopy(): Promise<BackupRecord | null>;
+  /** Returns the records of local undo copies, newest first. */
+  listUndoCopies(): Promise<BackupRecord[]>;
   saveRecord(record: BackupRecord): Promise<void>;
   deleteByFileName(fileName: string): Promise<void>;
 }
@@ -38,9 +39,9 @@ export function createBackupRecordRepository(
       return records.filter(record => record.kind !== 'undo');
     },
 
-    async findUndoCopy() {
+    async listUndoCopies() {
       const records = await listRecords();
-      return records.find(record => record.kind === 'undo') ?? null;
+      return records.filter(record => record.kind === 'undo');
     },
 
     saveRecord: record => upsertRows(connection, TABLE, [record]),

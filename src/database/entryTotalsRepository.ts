@@ -1,6 +1,9 @@
 import type {LocalDate} from '../domain/dates/localDate';
 import type {EntryFilter} from '../domain/entries/entryFilter';
-import type {CategoryTotal, EntryTotals} from '../domain/reports/ledgerSlice';
+import type {
+  CategoryTotal,
+  EntryTotals,
+} from '../domain/reports/ledgerAggregate';
 import {buildWhereClause} from './entryFilterSql';
 import type {SqlConnection} from './sqlConnection';
 import {selectRow} from './sqlHelpers';

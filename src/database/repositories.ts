@@ -1,6 +1,10 @@
 import type {FixedCost} from '../domain/recurring/fixedCost';
 import type {IncomeSource} from '../domain/recurring/incomeSource';
 import {
+  type AmountRepository,
+  createAmountRepository,
+} from './amountRepository';
+import {
   type BackupRecordRepository,
   createBackupRecordRepository,
 } from './backupRecordRepository';
@@ -27,6 +31,7 @@ import {
 import type {SqlConnection} from './sqlConnection';
 
 export interface Repositories {
+  amounts: AmountRepository;
   backupRecords: BackupRecordRepository;
   categories: CategoryRepository;
   entitlement: EntitlementRepository;
@@ -39,6 +44,7 @@ export interface Repositories {
 
 export function createRepositories(connection: SqlConnection): Repositories {
   return {
+    amounts: createAmountRepository(connection),
     backupRecords: createBackupRecordRepository(connection),
     categories: createCategoryRepository(connection),
     entitlement: createEntitlementRepository(connection),

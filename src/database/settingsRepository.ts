@@ -1,6 +1,6 @@
 import type {Settings} from '../domain/settings';
 import type {SqlConnection} from './sqlConnection';
-import {selectRow, upsertRows} from './sqlHelpers';
+import {hasRows, selectRow, upsertRows} from './sqlHelpers';
 
 export interface SettingsRepository {
   /** False only before the first launch has stored its settings. */
@@ -9,9 +9,6 @@ export interface SettingsRepository {
   saveSettings(settings: Settings): Promise<void>;
   /** Returns the settings after the change. */
   updateSettings(changes: Partial<Settings>): Promise<Settings>;
-  /** Multiplies every stored amount, for an increase of storedMinorDigits. */
-  scaleAmounts(factor: number): Promise<void>;
-  hasAmounts(): Promise<boolean>;
 }
 
 interface SettingsRow extends Omit<Settings, 'isOnboarded' | 'autoBackup'> {
@@ -34,16 +31,9 @@ const TABLE = {
   primaryKey: 'id',
 } as const;
 
-const TABLES_WITH_AMOUNTS = ['entries', 'incomePeriods', 'fixedCostPeriods'];
-
 export function createSettingsRepository(
   connection: SqlConnection,
 ): SettingsRepository {
-  async function hasRows(table: string): Promise<boolean> {
-    const rows = await connection.execute(`SELECT 1 FROM ${table} LIMIT 1`);
-    return rows.length > 0;
-  }
-
   async function getSettings(): Promise<Settings> {
     const row = await selectRow<SettingsRow>(
       connection,
@@ -68,7 +58,7 @@ export function createSettingsRepository(
   }
 
   return {
-    hasSettings: () => hasRows('settings'),
+    hasSettings: () => hasRows(connection, 'settings'),
     getSettings,
     saveSettings,
 
@@ -76,20 +66,6 @@ export function createSettingsRepository(
       const settings = {...(await getSettings()), ...changes};
       await saveSettings(settings);
       return settings;
-    },
-
-    async scaleAmounts(factor) {
-      for (const table of TABLES_WITH_AMOUNTS) {
-        await connection.execute(
-          `UPDATE ${table} SET amountMinor = amountMinor * CAST(? AS INTEGER)`,
-          [factor],
-        );
-      }
-    },
-
-    async hasAmounts() {
-      const results = await Promise.all(TABLES_WITH_AMOUNTS.map(hasRows));
-      return results.includes(true);
     },
   };
 }

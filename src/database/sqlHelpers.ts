@@ -41,3 +41,11 @@ export async function selectRow<Row>(
   }
   return row;
 }
+
+export async function hasRows(
+  connection: SqlConnection,
+  table: string,
+): Promise<boolean> {
+  const rows = await connection.execute(`SELECT 1 FROM ${table} LIMIT 1`);
+  return rows.length > 0;
+}

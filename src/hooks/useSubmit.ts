@@ -3,7 +3,7 @@ import {useServices} from '../contexts/ServicesContext';
 
 interface Submission {
   /** Runs task, unless one is running or has already succeeded. */
-  submit(task: () => Promise<void>): Promise<void>;
+  submitOnce(task: () => Promise<void>): Promise<void>;
   hasFailed: boolean;
 }
 
@@ -13,7 +13,7 @@ export function useSubmit(): Submission {
   const isSubmitted = useRef(false);
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function submit(task: () => Promise<void>): Promise<void> {
+  async function submitOnce(task: () => Promise<void>): Promise<void> {
     if (isSubmitted.current) {
       return;
     }
@@ -29,5 +29,5 @@ export function useSubmit(): Submission {
     }
   }
 
-  return {submit, hasFailed};
+  return {submitOnce, hasFailed};
 }

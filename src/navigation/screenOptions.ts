@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/stack';
 import {createElement} from 'react';
 import {Easing} from 'react-native';
+import {SHEET_CLOSE_MS, SHEET_OPEN_MS} from '../styles/motion';
 import {SheetBackdrop} from './SheetBackdrop';
 
 const SHEET_EASING = Easing.out(Easing.cubic);
@@ -35,11 +36,11 @@ export function createSheetOptions(
     transitionSpec: {
       open: {
         animation: 'timing',
-        config: {duration: 300, easing: SHEET_EASING},
+        config: {duration: SHEET_OPEN_MS, easing: SHEET_EASING},
       },
       close: {
         animation: 'timing',
-        config: {duration: 240, easing: SHEET_EASING},
+        config: {duration: SHEET_CLOSE_MS, easing: SHEET_EASING},
       },
     },
     cardOverlay: () => createElement(SheetBackdrop),

@@ -2,6 +2,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {iosConnectivity} from './connectivity/iosConnectivity';
 import {iosBilling} from './billing/iosBilling';
 import {iosFileSharing} from './fileSharing/iosFileSharing';
+import {iosScreenReader} from './screenReader/iosScreenReader';
 import {iosTextRecognizer} from './textRecognizer/iosTextRecognizer';
 import {iosPhotoPicker} from './photoPicker/iosPhotoPicker';
 import {iosCameraPermission} from './camera/iosCameraPermission';
@@ -27,6 +28,7 @@ export function createIosServices(): Services {
     clock: iosClock,
     region: iosRegion,
     haptics: iosHaptics,
+    screenReader: iosScreenReader,
     connectivity: iosConnectivity,
     billing: iosBilling,
     backupStorage: iosBackupStorage,

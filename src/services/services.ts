@@ -4,6 +4,7 @@ import type {Clock} from '../domain/dates/localTime';
 import type {Connectivity} from './connectivity/connectivity';
 import type {BillingService} from './billing/billingService';
 import type {FileSharing} from './fileSharing/fileSharing';
+import type {ScreenReader} from './screenReader/screenReader';
 import type {TextRecognizer} from './textRecognizer/textRecognizer';
 import type {PhotoPicker} from './photoPicker/photoPicker';
 import type {CameraPermission} from './camera/cameraPermission';
@@ -25,6 +26,7 @@ export interface Services {
   clock: Clock;
   region: Region;
   haptics: Haptics;
+  screenReader: ScreenReader;
   connectivity: Connectivity;
   billing: BillingService;
   /** The user's iCloud. */

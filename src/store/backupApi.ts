@@ -28,9 +28,10 @@ export const backupDatabaseApi = databaseApi
   .injectEndpoints({
     endpoints: build => ({
       getUndoCopy: build.query<BackupRecord | null, void>({
-        queryFn: createTransactionFn(({backupRecords}) =>
-          backupRecords.findUndoCopy(),
-        ),
+        queryFn: createTransactionFn(async ({backupRecords}) => {
+          const [newestCopy = null] = await backupRecords.listUndoCopies();
+          return newestCopy;
+        }),
         providesTags: ['UndoCopy'],
       }),
 

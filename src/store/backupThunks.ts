@@ -41,8 +41,10 @@ export function runAutoBackup(): AppThunk<Promise<void>> {
       if (isDue && !(await dispatch(runBackup('auto')))) {
         return;
       }
-      await finalizeAutoBackup(context);
-      dispatch(setAutoBackupErrorCode(null));
+      // Offline, the upload cannot be checked, so an earlier failure stands.
+      if ((await finalizeAutoBackup(context)) === 'done') {
+        dispatch(setAutoBackupErrorCode(null));
+      }
     } catch (error) {
       dispatch(setAutoBackupErrorCode(getErrorCode(error)));
     }

@@ -1,4 +1,4 @@
-import {readLedgerSlice} from '../database/operations/readLedgerSlice';
+import {readLedgerAggregate} from '../database/operations/readLedgerAggregate';
 import {getDayRange, type LocalDate} from '../domain/dates/localDate';
 import {
   type CategoryTrend,
@@ -17,8 +17,8 @@ export const categoryTrendApi = databaseApi.injectEndpoints({
       queryFn: createTransactionFn(
         async (repositories, {categoryId, today}) => {
           const range = getCategoryTrendRange(today);
-          // A one-day slice avoids aggregating a year of the other categories.
-          const ledger = await readLedgerSlice(
+          // A one-day range avoids aggregating a year of the other categories.
+          const ledger = await readLedgerAggregate(
             repositories,
             getDayRange(today),
             today,

@@ -1,7 +1,7 @@
 import {applyEntryChange} from '../database/operations/applyEntryChange';
 import type {Entry, EntryChange} from '../domain/entries/entry';
 import type {EntryCursor, EntryFilter} from '../domain/entries/entryFilter';
-import type {EntryTotals} from '../domain/reports/ledgerSlice';
+import type {EntryTotals} from '../domain/reports/ledgerAggregate';
 import {databaseApi} from './databaseApi';
 import {createTransactionFn} from './queryFn';
 

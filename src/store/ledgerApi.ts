@@ -1,7 +1,7 @@
 import {
-  readLedgerSlice,
+  readLedgerAggregate,
   readRangeTotals,
-} from '../database/operations/readLedgerSlice';
+} from '../database/operations/readLedgerAggregate';
 import {
   type DateRange,
   getDayRange,
@@ -12,18 +12,18 @@ import {
   type HomeSummary,
   summarizeHome,
 } from '../domain/reports/homeSummary';
-import type {LedgerSlice} from '../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../domain/reports/ledgerAggregate';
 import {databaseApi, LEDGER_TAGS} from './databaseApi';
 import {createTransactionFn} from './queryFn';
 
 export const ledgerApi = databaseApi.injectEndpoints({
   endpoints: build => ({
-    getLedgerSlice: build.query<
-      LedgerSlice,
+    getLedgerAggregate: build.query<
+      LedgerAggregate,
       {range: DateRange; today: LocalDate}
     >({
       queryFn: createTransactionFn((repositories, {range, today}) =>
-        readLedgerSlice(repositories, range, today),
+        readLedgerAggregate(repositories, range, today),
       ),
       providesTags: LEDGER_TAGS,
     }),
@@ -31,7 +31,7 @@ export const ledgerApi = databaseApi.injectEndpoints({
     getHomeSummary: build.query<HomeSummary, LocalDate>({
       queryFn: createTransactionFn(async (repositories, today) => {
         const todayRange = getDayRange(today);
-        const recentLedger = await readLedgerSlice(
+        const recentLedger = await readLedgerAggregate(
           repositories,
           getHomeRange(today),
           today,
@@ -51,4 +51,4 @@ export const ledgerApi = databaseApi.injectEndpoints({
   }),
 });
 
-export const {useGetLedgerSliceQuery, useGetHomeSummaryQuery} = ledgerApi;
+export const {useGetLedgerAggregateQuery, useGetHomeSummaryQuery} = ledgerApi;

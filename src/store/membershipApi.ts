@@ -12,6 +12,7 @@ import type {
   BillingService,
   PurchaseOutcome,
 } from '../services/billing/billingService';
+import {assertOnline} from '../services/connectivity/connectivity';
 import {createQueryFn, type TaskContext} from './queryFn';
 import {serviceApi} from './serviceApi';
 import {setEntitlement} from './sessionSlice';
@@ -25,9 +26,7 @@ async function callBilling<Result>(
   call: (billing: BillingService) => Promise<Result>,
   timeoutMs: number = BILLING_TIMEOUT_MS,
 ): Promise<Result> {
-  if (!(await services.connectivity.isOnline())) {
-    throw new AppError<BillingErrorCode>('offline', 'The device is offline');
-  }
+  await assertOnline(services.connectivity);
   return pTimeout(call(services.billing), {
     milliseconds: timeoutMs,
     message: new AppError<BillingErrorCode>(

@@ -57,7 +57,7 @@ async function createFixture() {
   await runToCompletion(dispatch(runBackup('manual')));
   const [backup] = await repositories.backupRecords.listBackups();
   await runToCompletion(restoreFile(dispatch, backup));
-  const undoCopy = await repositories.backupRecords.findUndoCopy();
+  const [undoCopy] = await repositories.backupRecords.listUndoCopies();
   assert(undoCopy);
   return {
     connection,

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildEntry, buildIncomeSource} from '../../dev/samples/builders';
 import {getBalanceText} from '../liveValues';
 import {renderApp} from '../renderApp';
-import {openTab, pressButton} from '../userActions';
+import {fillField, openTab, pressButton} from '../userActions';
 
 /** Each source earns 24.00 a day, which is 10.00 by 10:00. */
 function buildSources(sourceCount: number) {
@@ -112,10 +112,12 @@ describe('a refund of tier 2 with six sources', () => {
 
   it('leaves the sixth editable', async () => {
     await pressButton('Income sources');
-
     await pressButton('Edit Job 6');
+    await fillField('Name', 'Tutoring');
 
-    expect(getHeading('Edit income')).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(screen.getByText('Tutoring')).toBeOnTheScreen();
   });
 
   it('blocks a seventh', async () => {

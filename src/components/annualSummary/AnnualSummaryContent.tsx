@@ -1,7 +1,7 @@
 import {type ReactElement, useMemo} from 'react';
 import {getYear} from '../../domain/dates/localDate';
 import {createAnnualSummary} from '../../domain/reports/annualSummary';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {CategoryShareRow} from '../report/CategoryShareRow';
 import {EmptyReport} from '../report/EmptyReport';
 import type {ReportActions} from '../report/reportActions';
@@ -12,7 +12,7 @@ import {YearBalanceCard} from './YearBalanceCard';
 import {YearGridCard} from './YearGridCard';
 
 interface AnnualSummaryContentProps {
-  ledger: LedgerSlice;
+  ledger: LedgerAggregate;
   actions: ReportActions;
 }
 

@@ -29,7 +29,7 @@ export function MiniMonth({
         isCompact>
         {formatDate(month, 'shortMonth')}
       </Text>
-      <MiniMonthCells month={month} days={days} />
+      <MiniMonthCells days={days} />
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 import {useRegion} from '../../contexts/FormatContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {getMonthRange, getWeekday} from '../../domain/dates/localDate';
+import {groupIntoWeeks} from '../../domain/calendar/monthGrid';
 import type {AnnualMonth} from '../../domain/reports/annualSummary';
 import {type DaySummary, isDayTracked} from '../../domain/reports/daySummary';
 import type {Theme} from '../../styles/theme';
@@ -22,25 +22,22 @@ function getCellColor(day: DaySummary, {colors, dayShades}: Theme): string {
   return isDayTracked(day) ? colors.chartNeutral : colors.muted;
 }
 
-function Cells({
-  month,
-  days,
-}: Pick<AnnualMonth, 'month' | 'days'>): ReactElement {
+function Cells({days}: Pick<AnnualMonth, 'days'>): ReactElement {
   const theme = useTheme();
   const {firstWeekday} = useRegion();
-  const startWeekday = getWeekday(getMonthRange(month).firstDate);
-  const leadingCellCount =
-    (startWeekday - firstWeekday + COLUMN_COUNT) % COLUMN_COUNT;
+  const cells = groupIntoWeeks(days, firstWeekday).flat();
   return (
     <View style={styles.cells}>
       <Svg viewBox={VIEW_BOX} width="100%" height="100%">
-        {days.map((day, dayIndex) => {
-          const cellIndex = leadingCellCount + dayIndex;
+        {cells.map((day, cellIndex) => {
+          if (!day) {
+            return null;
+          }
           const rowIndex = Math.floor(cellIndex / COLUMN_COUNT);
           const isToday = day.status === 'inProgress';
           return (
             <Rect
-              key={dayIndex}
+              key={day.date}
               x={(cellIndex % COLUMN_COUNT) * CELL_PITCH + CELL_MARGIN}
               y={rowIndex * CELL_PITCH + CELL_MARGIN}
               width={CELL_SIZE}
@@ -57,7 +54,7 @@ function Cells({
   );
 }
 
-/** A shaded cell for each day of month. Memoised, since a year has 365 of them. */
+/** A shaded cell for each day of a month. Memoised, since a year has 365 of them. */
 export const MiniMonthCells = memo(Cells);
 
 const styles = StyleSheet.create({

@@ -3,19 +3,19 @@ import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {formatSignedAmount} from '../../domain/money/formatAmount';
 import type {DaySummary} from '../../domain/reports/daySummary';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {calculateIncomeMix} from '../../domain/reports/mix';
 import {spacing} from '../../styles/layout';
-import {AmountText} from '../ui/AmountText';
 import {Icon} from '../ui/Icon';
 import {IconCircle} from '../ui/IconCircle';
 import {ListGroup} from '../ui/ListGroup';
+import {RowAmount} from '../ui/RowAmount';
 import {RowLayout} from '../ui/RowLayout';
 import {Touchable} from '../ui/Touchable';
 
 interface DayAccrualsProps {
   /** Covers only day. */
-  ledger: LedgerSlice;
+  ledger: LedgerAggregate;
   day: DaySummary;
   onOpenFixedCosts(): void;
 }
@@ -49,11 +49,7 @@ export function DayAccruals({
                 day.status === 'inProgress' ? 'By midnight' : 'Earned this day'
               }
               isSingleLine>
-              <AmountText
-                variant="bodyMedium"
-                amountMinor={amountMinor}
-                isSigned
-              />
+              <RowAmount amountMinor={amountMinor} />
             </RowLayout>
           </View>
         ))}
@@ -66,11 +62,7 @@ export function DayAccruals({
               title="Fixed costs"
               description="This day’s share"
               isSingleLine>
-              <AmountText
-                variant="bodyMedium"
-                amountMinor={-day.fixedCostMinor}
-                isSigned
-              />
+              <RowAmount amountMinor={-day.fixedCostMinor} />
               <Icon name="chevron-right" size={18} color="secondaryText" />
             </RowLayout>
           </Touchable>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../domain/dates/formatDate';
 import {getYearMonth} from '../../domain/dates/localDate';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {calculateTotals} from '../../domain/reports/totals';
 import {spacing} from '../../styles/layout';
 import {Card} from '../ui/Card';
@@ -13,7 +13,7 @@ import {MonthTotalsCard} from './MonthTotalsCard';
 
 interface MonthSummaryProps {
   /** Covers one month. */
-  ledger: LedgerSlice;
+  ledger: LedgerAggregate;
   onShowToday(): void;
   onAddIncome(): void;
 }

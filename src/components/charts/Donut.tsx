@@ -25,7 +25,7 @@ interface DonutProps {
   size?: number;
 }
 
-/** Shows the total in its centre, or the slice that was last tapped. */
+/** Shows the total in its center, or the slice that was last tapped. */
 export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
   const {colors} = useTheme();
   const {haptics} = useServices();
@@ -39,10 +39,10 @@ export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
 
   function selectSliceAt({x, y}: {x: number; y: number}): void {
     const angle = (Math.atan2(x - radius, radius - y) + FULL_TURN) % FULL_TURN;
-    const isCentre = Math.hypot(x - radius, y - radius) < radius / 3;
+    const isCenter = Math.hypot(x - radius, y - radius) < radius / 3;
     const tappedId = sectors.find(sector => angle < sector.endAngle)?.data.id;
     haptics.playHaptic('selection');
-    setSelectedId(isCentre || tappedId === selectedId ? undefined : tappedId);
+    setSelectedId(isCenter || tappedId === selectedId ? undefined : tappedId);
   }
   const tapGesture = useTapGesture({
     disableReanimated: true,
@@ -81,7 +81,7 @@ export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
             );
           })}
         </Svg>
-        <View style={styles.centre}>
+        <View style={styles.center}>
           {selectedSlice && (
             <Text
               variant="caption"
@@ -114,7 +114,7 @@ export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centre: {
+  center: {
     position: 'absolute',
     inset: SELECTION_GROWTH + RING_WIDTH + 7,
     justifyContent: 'center',

@@ -14,7 +14,7 @@ import {DonutLegend} from './DonutLegend';
 const MAX_COLLAPSED_ROWS = 5;
 /** A longer amount leaves no room for its label beside the donut. */
 const MAX_SIDE_AMOUNT_LENGTH = 10;
-/** Keeps a 12-digit total legible in the centre. */
+/** Keeps a 12-digit total legible in the center. */
 const LARGE_DONUT_SIZE = 188;
 
 interface MixChartProps {

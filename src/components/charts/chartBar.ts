@@ -14,10 +14,17 @@ export interface ChartBar {
   isInProgress?: boolean;
 }
 
+/** Today's bar counts the whole day's earnings, unlike the live balance. */
+export function formatDayName(day: DaySummary): string {
+  return day.status === 'inProgress'
+    ? 'Today, by midnight'
+    : formatDate(day.date, 'weekdayDayMonth');
+}
+
 export function createDayBar(day: DaySummary, axisLabel?: string): ChartBar {
   return {
     key: day.date,
-    name: formatDate(day.date, 'weekdayDayMonth'),
+    name: formatDayName(day),
     axisLabel,
     amountMinor:
       isDayTracked(day) || day.entryCount > 0 ? day.balanceMinor : null,

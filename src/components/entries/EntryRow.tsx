@@ -14,7 +14,7 @@ import {
 import {formatSignedAmount} from '../../domain/money/formatAmount';
 import {radius, shadows} from '../../styles/layout';
 import {CategoryIcon} from '../categories/CategoryIcon';
-import {AmountText} from '../ui/AmountText';
+import {RowAmount} from '../ui/RowAmount';
 import {RowLayout} from '../ui/RowLayout';
 import {Touchable} from '../ui/Touchable';
 import {SwipeAction} from './SwipeAction';
@@ -101,7 +101,7 @@ export const EntryRow = memo(function EntryRowContent({
           title={category.name}
           description={description}
           isSingleLine>
-          <AmountText variant="bodyMedium" amountMinor={amountMinor} isSigned />
+          <RowAmount amountMinor={amountMinor} />
         </RowLayout>
       </Touchable>
     </Swipeable>

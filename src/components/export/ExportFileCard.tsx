@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
-import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+import type {EntryTotals} from '../../domain/reports/ledgerAggregate';
 import {formatEntryCount} from '../../domain/text';
 import {spacing} from '../../styles/layout';
-import {AmountText} from '../ui/AmountText';
 import {Card} from '../ui/Card';
 import {FittedText} from '../ui/FittedText';
 import {IconCircle} from '../ui/IconCircle';
 import {Text} from '../ui/Text';
+import {TotalRow} from '../ui/TotalRow';
 
 interface ExportFileCardProps {
   fileName: string;
@@ -20,10 +20,6 @@ export function ExportFileCard({
   totals,
 }: ExportFileCardProps): ReactElement {
   const styles = useStyles();
-  const totalRows = [
-    {label: 'Expenses', amountMinor: totals.expenseMinor},
-    {label: 'Extra income', amountMinor: totals.extraIncomeMinor},
-  ];
   return (
     <Card>
       <View style={styles.file}>
@@ -37,14 +33,8 @@ export function ExportFileCard({
           </Text>
         </View>
       </View>
-      {totalRows.map(({label, amountMinor}) => (
-        <View key={label} accessible style={styles.total}>
-          <Text variant="secondary" color="secondaryText">
-            {label}
-          </Text>
-          <AmountText amountMinor={amountMinor} />
-        </View>
-      ))}
+      <TotalRow label="Expenses" amountMinor={totals.expenseMinor} />
+      <TotalRow label="Extra income" amountMinor={totals.extraIncomeMinor} />
     </Card>
   );
 }
@@ -59,11 +49,4 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.border,
   },
   fileTexts: {flex: 1},
-  total: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
 }));

@@ -27,7 +27,7 @@ export function BarScaleLabels({
     ? endsMinor.map(endMinor => formatEnd(endMinor, format))
     : [];
   return (
-    <View style={styles.row}>
+    <View testID="bar-scale" style={styles.row}>
       {[leftLabel, caption, rightLabel].map((label, index) => (
         <Text key={index} variant="caption" color="headerLabel" isCompact>
           {label}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {formatAmount} from '../../domain/money/formatAmount';
 import {calculateLiveIncomeMix} from '../../domain/reports/homeSummary';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {calculateExpenseMix} from '../../domain/reports/mix';
 import {spacing} from '../../styles/layout';
 import {MixChart} from '../charts/MixChart';
@@ -13,7 +13,7 @@ import {Card} from '../ui/Card';
 const MAX_COLUMN_AMOUNT_LENGTH = 8;
 
 interface TodayMixCardProps {
-  todayLedger: LedgerSlice;
+  todayLedger: LedgerAggregate;
   msOfDay: number;
 }
 

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {formatDate, formatDayHeading} from '../../domain/dates/formatDate';
+import {formatDate} from '../../domain/dates/formatDate';
 import type {LocalDate} from '../../domain/dates/localDate';
 import type {DaySummary} from '../../domain/reports/daySummary';
 import {BarChart} from '../charts/BarChart';
-import {createDayBar} from '../charts/chartBar';
+import {createDayBar, formatDayName} from '../charts/chartBar';
 import {AmountText} from '../ui/AmountText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
@@ -32,9 +32,7 @@ export function TrendCard({
 
   return (
     <Card
-      title={
-        selectedDay ? formatDayHeading(selectedDay.date, today) : 'Last 7 days'
-      }
+      title={selectedDay ? formatDayName(selectedDay) : 'Last 7 days'}
       accessory={
         <AmountText
           variant="section"

@@ -1,6 +1,6 @@
 import {type ReactElement, useMemo} from 'react';
 import {createInsights} from '../../domain/reports/insights';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {EmptyLedger} from '../report/EmptyLedger';
 import type {ReportActions} from '../report/reportActions';
 import {ListGroup} from '../ui/ListGroup';
@@ -10,7 +10,7 @@ import {IncomeSharesCard} from './IncomeSharesCard';
 import {SpendingHoursCard} from './SpendingHoursCard';
 
 interface InsightsContentProps {
-  ledger: LedgerSlice;
+  ledger: LedgerAggregate;
   actions: ReportActions;
 }
 

@@ -4,8 +4,7 @@ import {
   type InsightsPeriod,
 } from '../../domain/reports/insights';
 import {PeriodButton} from '../dates/PeriodButton';
-import {Dialog} from '../ui/Dialog';
-import {RadioList} from '../ui/RadioList';
+import {RadioDialog} from '../ui/RadioDialog';
 
 const PERIOD_NAMES: Record<InsightsPeriod, string> = {
   last30Days: 'Last 30 days',
@@ -37,17 +36,13 @@ export function InsightsPeriodPicker({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Choose a period" onDismiss={() => setIsOpen(false)}>
-          <RadioList
-            label="Period"
-            choices={PERIOD_CHOICES}
-            value={period}
-            onChange={choice => {
-              onChange(choice);
-              setIsOpen(false);
-            }}
-          />
-        </Dialog>
+        <RadioDialog
+          label="Choose a period"
+          choices={PERIOD_CHOICES}
+          value={period}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,9 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  type Feature,
-  FEATURE_TIERS,
-  TIER_NAMES,
-} from '../../domain/membership/tiers';
+import {type Feature, getRequiredTierName} from '../../domain/membership/tiers';
 import {CheckList} from '../ui/CheckList';
 import type {IconName} from '../ui/Icon';
 import {StateMessage} from '../ui/StateMessage';
@@ -26,7 +22,7 @@ export function LockedFeature({
   onUnlock,
   ...messageProps
 }: LockedFeatureProps): ReactElement {
-  const tierName = TIER_NAMES[FEATURE_TIERS[feature]];
+  const tierName = getRequiredTierName(feature);
   return (
     <StateMessage
       {...messageProps}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
+import {AUTO_BACKUP_LIMIT} from '../../domain/backup/rotation';
 import type {Offer} from '../../domain/membership/offers';
 import {
   PRODUCT_IDS,
@@ -19,7 +20,7 @@ const TIER_BENEFITS: Record<PaidTier, string[]> = {
   tier2: [
     'Everything in Plus',
     'Earning power and detail views',
-    'Daily backups, the last 30 kept',
+    `Daily backups, the last ${AUTO_BACKUP_LIMIT} kept`,
     'CSV export',
     'Unlimited income sources',
   ],

@@ -7,7 +7,7 @@ import {
   describeCycleTerms,
   describeUpcomingPeriod,
 } from '../../domain/recurring/describeTerms';
-import {getCurrentTerms} from '../../domain/recurring/periods';
+import {findPeriodOn, getCurrentTerms} from '../../domain/recurring/periods';
 import {
   isItemActive,
   type RecurringItem,
@@ -16,6 +16,7 @@ import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
 import {Badge} from '../ui/Badge';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
+import {LinkButton} from '../ui/LinkButton';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
@@ -26,6 +27,7 @@ interface RecurringItemCardProps {
   detail: string;
   onPause(): void;
   onResume(): void;
+  onCancelChange(): void;
   onEdit(): void;
   onDelete(): void;
 }
@@ -37,6 +39,7 @@ export function RecurringItemCard({
   detail,
   onPause,
   onResume,
+  onCancelChange,
   onEdit,
   onDelete,
 }: RecurringItemCardProps): ReactElement {
@@ -44,6 +47,8 @@ export function RecurringItemCard({
   const format = useAmountFormat();
   const isActive = isItemActive(item);
   const upcomingText = describeUpcomingPeriod(item, today, format);
+  const hasScheduledChange =
+    upcomingText !== null && findPeriodOn(item.periods, today) !== undefined;
   const actions = [
     isActive
       ? ({text: 'Pause', icon: 'pause', onPress: onPause} as const)
@@ -65,9 +70,10 @@ export function RecurringItemCard({
             {detail}
           </Text>
           {upcomingText !== null && (
-            <Text variant="captionMedium" color="accent">
-              {upcomingText}
-            </Text>
+            <Text variant="captionMedium">{upcomingText}</Text>
+          )}
+          {hasScheduledChange && (
+            <LinkButton text="Cancel this change" onPress={onCancelChange} />
           )}
         </View>
         {!isActive && <Badge label="Paused" tone="neutral" />}

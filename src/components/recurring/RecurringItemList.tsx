@@ -17,6 +17,7 @@ export interface RecurringListProps<Item> {
   onEdit(item: Item): void;
   onPause(item: Item): void;
   onResume(item: Item): void;
+  onCancelChange(item: Item): void;
   onDelete(item: Item, keepsPastDays: boolean): void;
 }
 
@@ -52,6 +53,7 @@ export function RecurringItemList<Item extends RecurringItem>(
                 detail={describeItem(item)}
                 onPause={() => props.onPause(item)}
                 onResume={() => props.onResume(item)}
+                onCancelChange={() => props.onCancelChange(item)}
                 onEdit={() => props.onEdit(item)}
                 onDelete={() => setItemToDelete(item)}
               />

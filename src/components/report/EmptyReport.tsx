@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {formatDate} from '../../domain/dates/formatDate';
 import type {LocalDate} from '../../domain/dates/localDate';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {StateMessage} from '../ui/StateMessage';
 import {EmptyLedger, type EmptyLedgerActions} from './EmptyLedger';
 
 interface EmptyReportProps {
-  ledger: LedgerSlice;
+  ledger: LedgerAggregate;
   unit: 'month' | 'year';
   actions: EmptyLedgerActions;
   onOpenDate(date: LocalDate): void;

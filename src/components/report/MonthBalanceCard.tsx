@@ -10,7 +10,7 @@ import type {DaySummary} from '../../domain/reports/daySummary';
 import type {MonthlyReport} from '../../domain/reports/monthlyReport';
 import {spacing} from '../../styles/layout';
 import {BarChart} from '../charts/BarChart';
-import {createDayBar} from '../charts/chartBar';
+import {createDayBar, formatDayName} from '../charts/chartBar';
 import {SIGN_COLORS} from '../ui/AmountText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
@@ -30,9 +30,7 @@ function getBalanceLabel(
   if (!selectedDay) {
     return report.isInProgress ? 'Balance so far' : 'Balance';
   }
-  return selectedDay.status === 'inProgress'
-    ? 'Today, by midnight'
-    : formatDate(selectedDay.date, 'weekdayDayMonth');
+  return formatDayName(selectedDay);
 }
 
 /** The month's balance and savings rate, or the balance of the selected bar. */

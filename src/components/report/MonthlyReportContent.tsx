@@ -2,7 +2,7 @@ import {type ReactElement, useMemo} from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {getYearMonth} from '../../domain/dates/localDate';
 import {formatAmount} from '../../domain/money/formatAmount';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {
   createMonthlyReport,
   describeEarnings,
@@ -15,7 +15,7 @@ import {MonthBalanceCard} from './MonthBalanceCard';
 import type {ReportActions} from './reportActions';
 
 interface MonthlyReportContentProps {
-  ledger: LedgerSlice;
+  ledger: LedgerAggregate;
   actions: ReportActions;
 }
 

@@ -1,14 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {spacing} from '../../styles/layout';
 import {type Loadable, LoadableView} from '../ui/LoadableView';
 
 interface SegmentLayoutProps {
   /** Stays usable while ledger loads or fails. */
   picker: ReactNode;
-  ledger: Loadable<LedgerSlice>;
-  children(ledger: LedgerSlice): ReactNode;
+  ledger: Loadable<LedgerAggregate>;
+  children(ledger: LedgerAggregate): ReactNode;
 }
 
 /** One segment of the Report tab: a period picker above that period's cards. */

@@ -9,9 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useTheme} from '../../contexts/ThemeContext';
+import {SHEET_CLOSE_MS, SHEET_OPEN_MS} from '../../styles/motion';
 
-const OPEN_TIMING = {duration: 300, easing: Easing.out(Easing.cubic)};
-const CLOSE_TIMING = {...OPEN_TIMING, duration: 240};
+const OPEN_TIMING = {duration: SHEET_OPEN_MS, easing: Easing.out(Easing.cubic)};
+const CLOSE_TIMING = {...OPEN_TIMING, duration: SHEET_CLOSE_MS};
 const DRAG_ACTIVATION_DISTANCE = 12;
 const DISMISS_DISTANCE = 140;
 /** A flick counts as the distance that it would travel in this time. */

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+import type {EntryTotals} from '../../domain/reports/ledgerAggregate';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {type PagedEntries, PagedEntryList} from '../entries/PagedEntryList';
 import {StateMessage} from '../ui/StateMessage';

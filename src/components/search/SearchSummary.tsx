@@ -5,7 +5,7 @@ import {
   formatAmount,
   formatSignedAmount,
 } from '../../domain/money/formatAmount';
-import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+import type {EntryTotals} from '../../domain/reports/ledgerAggregate';
 import {formatCount} from '../../domain/text';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../styles/layout';

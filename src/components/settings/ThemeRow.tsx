@@ -1,8 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import type {ThemePreference} from '../../domain/settings';
-import {Dialog} from '../ui/Dialog';
 import {ListRow} from '../ui/ListRow';
-import {RadioList} from '../ui/RadioList';
+import {RadioDialog} from '../ui/RadioDialog';
 
 const CHOICES = [
   {value: 'system', label: 'System', description: 'Follows your iPhone'},
@@ -26,17 +25,13 @@ export function ThemeRow({value, onChange}: ThemeRowProps): ReactElement {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <Dialog title="Theme" onDismiss={() => setIsDialogOpen(false)}>
-          <RadioList
-            label="Theme"
-            choices={CHOICES}
-            value={value}
-            onChange={theme => {
-              setIsDialogOpen(false);
-              onChange(theme);
-            }}
-          />
-        </Dialog>
+        <RadioDialog
+          label="Theme"
+          choices={CHOICES}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );

@@ -11,7 +11,6 @@ const VARIANTS = {
   secondary: {background: 'accentTint', foreground: 'accent'},
   destructive: {background: 'destructive', foreground: 'onPrimary'},
   text: {background: null, foreground: 'accent'},
-  destructiveText: {background: null, foreground: 'negative'},
 } as const;
 
 export interface ButtonProps {

@@ -15,7 +15,8 @@ interface DialogProps {
   children?: ReactNode;
   action?: ButtonProps;
   dismissLabel?: string;
-  onDismiss(): void;
+  /** Without it the dialog cannot be closed. */
+  onDismiss?(): void;
 }
 
 /**
@@ -78,7 +79,9 @@ export function Dialog({
           </ScrollView>
           <View style={styles.actions}>
             {action && <Button {...action} />}
-            <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+            {onDismiss && (
+              <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+            )}
           </View>
         </View>
       </PaperDialog>

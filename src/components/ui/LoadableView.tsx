@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {Skeleton} from './Skeleton';
 import {StateMessage} from './StateMessage';
 
@@ -14,21 +14,32 @@ interface LoadableViewProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Shows the loading or error state of a database read, then its data. */
+/** The error or loading state of a database read. */
+export function LoadableFallback({
+  loadable,
+}: {
+  loadable: Loadable<unknown>;
+}): ReactElement {
+  if (!loadable.isError) {
+    return <Skeleton />;
+  }
+  return (
+    <StateMessage
+      icon="alert-triangle"
+      tone="negative"
+      title="Couldn’t load this"
+      message="Greenby couldn’t read your data just now. Nothing has been changed."
+      action={{label: 'Retry', onPress: loadable.refetch}}
+    />
+  );
+}
+
 export function LoadableView<Data>({
   loadable,
   children,
 }: LoadableViewProps<Data>): ReactNode {
-  if (loadable.isError) {
-    return (
-      <StateMessage
-        icon="alert-triangle"
-        tone="negative"
-        title="Couldn’t load this"
-        message="Greenby couldn’t read your data just now. Nothing has been changed."
-        action={{label: 'Retry', onPress: loadable.refetch}}
-      />
-    );
+  if (loadable.isError || loadable.data === undefined) {
+    return <LoadableFallback loadable={loadable} />;
   }
-  return loadable.data === undefined ? <Skeleton /> : children(loadable.data);
+  return children(loadable.data);
 }

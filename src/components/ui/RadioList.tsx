@@ -6,7 +6,7 @@ import type {Choice, ChoiceGroupProps} from './choice';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-interface RadioListProps<Value> extends ChoiceGroupProps<Value> {
+export interface RadioListProps<Value> extends ChoiceGroupProps<Value> {
   choices: readonly (Choice<Value> & {description?: string})[];
 }
 

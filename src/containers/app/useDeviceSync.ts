@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import {useLocalNow} from '../../hooks/useLocalNow';
 import {useAppDispatch} from '../../store/hooks';
 import {setRegion, setToday} from '../../store/sessionSlice';

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {waitForDelay} from '../../../dev/fakes/waitForDelay';
-import {
-  createLockedDevice,
-  returnFromBackground,
-} from '../../../test/appLockActions';
+import {createLockedDevice} from '../../../test/appLockActions';
 import {
   advanceTime,
   launchApp,
@@ -17,6 +14,7 @@ import {
   fillField,
   openTab,
   pressButton,
+  returnFromBackground,
 } from '../../../test/userActions';
 
 const PROMPT_DURATION_MS = 5000;
@@ -183,7 +181,7 @@ describe('the owner', () => {
     expect(isLockShown()).toBe(false);
   });
 
-  it('gets in after removing the passcode', async () => {
+  it('unlocks the app after removing the passcode', async () => {
     await renderLockedApp({faults: ['noPasscode']});
 
     expect(isLockShown()).toBe(false);

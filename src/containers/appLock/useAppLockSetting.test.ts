@@ -1,10 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {
-  createLockedDevice,
-  returnFromBackground,
-} from '../../../test/appLockActions';
+import {createLockedDevice} from '../../../test/appLockActions';
 import {launchApp, renderApp} from '../../../test/renderApp';
-import {openTab, restartApp, setSwitch} from '../../../test/userActions';
+import {
+  openTab,
+  restartApp,
+  returnFromBackground,
+  setSwitch,
+} from '../../../test/userActions';
 
 const getSwitch = (name: string) => screen.getByRole('switch', {name});
 

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import type {AppLockRowProps} from '../../components/appLock/AppLockRow';
 import {useServices} from '../../contexts/ServicesContext';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import {authenticateOwner} from '../../services/biometrics/authenticateOwner';
 import {useGetAuthenticationMethodQuery} from '../../store/appLockApi';
 import {useAppDispatch, usePreference} from '../../store/hooks';

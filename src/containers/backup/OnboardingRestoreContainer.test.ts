@@ -1,9 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildEntry} from '../../../dev/samples/builders';
-import {
-  returnToForeground,
-  waitForAutoBackup,
-} from '../../../test/backupActions';
+import {waitForAutoBackup} from '../../../test/backupActions';
 import {
   listBackupDates,
   seedBackup,
@@ -14,7 +11,7 @@ import {
   createTestDevice,
   type TestDeviceOptions,
 } from '../../../test/testDevice';
-import {pressButton} from '../../../test/userActions';
+import {pressButton, returnFromBackground} from '../../../test/userActions';
 
 const RESTORE_BUTTON = 'Restore backup from 15 Jan, 18:00';
 
@@ -98,7 +95,7 @@ describe('restoring during onboarding', () => {
 
     await pressButton('Restore');
     await restoreBackup();
-    await returnToForeground();
+    await returnFromBackground();
     await waitForAutoBackup();
 
     const dates = await listBackupDates(device);

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import {runAutoBackup} from '../../store/backupThunks';
 import {
   useAppDispatch,

@@ -166,6 +166,17 @@ describe('Undo restore', () => {
     expect(await listEntryIds(device)).toEqual(['local']);
   });
 
+  it('returns to the original ledger after two restores and two undos', async () => {
+    const device = await renderBackupScreen();
+    await restoreBackup();
+    await restoreBackup();
+
+    await undoRestore();
+    await undoRestore();
+
+    expect(await listEntryIds(device)).toEqual(['local']);
+  });
+
   it('survives a refund', async () => {
     const device = await renderBackupScreen();
     await restoreBackup();

@@ -40,6 +40,8 @@ export function useRestoreFlow(): RestoreFlow {
   const [state, setState] = useState<RestoreState>({status: 'idle'});
   const [percent, setPercent] = useState(0);
   const runningStep = useRef<AbortController | null>(null);
+  // A step stops at its next progress report, and none follows 100%.
+  const canCancel = percent < 100;
 
   function finishStep(nextState: RestoreState): void {
     runningStep.current = null;
@@ -106,8 +108,10 @@ export function useRestoreFlow(): RestoreFlow {
         return (
           <Dialog
             title={STEP_TEXTS[state.stepName].title}
-            message="If you cancel, nothing changes."
-            onDismiss={cancelFlow}>
+            message={
+              canCancel ? 'If you cancel, nothing changes.' : 'Finishing up.'
+            }
+            onDismiss={canCancel ? cancelFlow : undefined}>
             <LabeledProgress
               label={STEP_TEXTS[state.stepName].label}
               percent={percent}

@@ -10,7 +10,7 @@ import {CalendarScreen} from '../../screens/calendar/CalendarScreen';
 import {useGetLastEntryDateQuery} from '../../store/calendarApi';
 import {useToday} from '../../store/hooks';
 import {combineFailures} from '../shared/combineFailures';
-import {useLedgerSlice} from '../shared/useLedgerSlice';
+import {useLedgerAggregate} from '../shared/useLedgerAggregate';
 import {useDaySelection} from './useDaySelection';
 
 export function CalendarContainer(): ReactElement {
@@ -20,7 +20,7 @@ export function CalendarContainer(): ReactElement {
   // Null follows today into the next month.
   const [chosenMonth, setChosenMonth] = useState<YearMonth | null>(null);
   const month = chosenMonth ?? currentMonth;
-  const ledger = useLedgerSlice(getMonthRange(month));
+  const ledger = useLedgerAggregate(getMonthRange(month));
   const lastEntryDate = useGetLastEntryDateQuery(undefined, {
     skip: !useIsFocused(),
   });

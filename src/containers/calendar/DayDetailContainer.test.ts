@@ -7,6 +7,7 @@ import {
 import {renderApp, waitUntilSettled} from '../../../test/renderApp';
 import {
   openTab,
+  performAccessibilityAction,
   pickValue,
   pressButton,
   typeAmount,
@@ -35,13 +36,6 @@ async function openDay(name = /^Saturday, 16 January/) {
   await openTab('Calendar');
   await pressButton(name);
   return app;
-}
-
-async function deleteWithVoiceOver(name: string) {
-  fireEvent(screen.getByRole('button', {name}), 'accessibilityAction', {
-    nativeEvent: {actionName: 'delete'},
-  });
-  await waitUntilSettled();
 }
 
 describe('Day Detail figures', () => {
@@ -136,7 +130,7 @@ describe('Day Detail entries', () => {
   it('refreshes the calendar after a deletion', async () => {
     await openDay();
 
-    await deleteWithVoiceOver(FOOD_ROW);
+    await performAccessibilityAction(FOOD_ROW, 'delete');
     await pressButton('Back');
 
     expect(
@@ -146,7 +140,7 @@ describe('Day Detail entries', () => {
 
   it('restores a deleted entry on Undo', async () => {
     await openDay();
-    await deleteWithVoiceOver(FOOD_ROW);
+    await performAccessibilityAction(FOOD_ROW, 'delete');
 
     await pressButton('Undo');
 
@@ -157,11 +151,26 @@ describe('Day Detail entries', () => {
     const {faults} = await openDay();
     faults.add('diskFull');
 
-    await deleteWithVoiceOver(FOOD_ROW);
+    await performAccessibilityAction(FOOD_ROW, 'delete');
 
     expect(
       screen.getByText('Couldn’t delete the entry. Try again.'),
     ).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: FOOD_ROW})).toBeOnTheScreen();
+  });
+});
+
+describe('deleting an entry twice in quick succession', () => {
+  it('keeps Undo for the deleted row', async () => {
+    await openDay();
+    const row = screen.getByRole('button', {name: FOOD_ROW});
+    const deleteEvent = {nativeEvent: {actionName: 'delete'}};
+    fireEvent(row, 'accessibilityAction', deleteEvent);
+    fireEvent(row, 'accessibilityAction', deleteEvent);
+    await waitUntilSettled();
+
+    await pressButton('Undo');
+
     expect(screen.getByRole('button', {name: FOOD_ROW})).toBeOnTheScreen();
   });
 });

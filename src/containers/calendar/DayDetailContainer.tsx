@@ -4,7 +4,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {DayDetailScreen} from '../../screens/calendar/DayDetailScreen';
 import {usePagedEntries} from '../entries/usePagedEntries';
 import {combineFailures} from '../shared/combineFailures';
-import {useLedgerSlice} from '../shared/useLedgerSlice';
+import {useLedgerAggregate} from '../shared/useLedgerAggregate';
 
 export function DayDetailContainer({
   navigation,
@@ -12,7 +12,7 @@ export function DayDetailContainer({
 }: RootScreenProps<'DayDetail'>): ReactElement {
   const {date} = route.params;
   const range = getDayRange(date);
-  const ledger = useLedgerSlice(range);
+  const ledger = useLedgerAggregate(range);
   const pagedEntries = usePagedEntries({range});
   return (
     <DayDetailScreen

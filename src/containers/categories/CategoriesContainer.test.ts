@@ -1,19 +1,18 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   buildArchivedCategories,
   listCategoryRows,
   renderCategories,
 } from '../../../test/categoryActions';
-import {renderApp, waitUntilSettled} from '../../../test/renderApp';
-import {pressButton, selectOption} from '../../../test/userActions';
+import {renderApp} from '../../../test/renderApp';
+import {
+  performAccessibilityAction,
+  pressButton,
+  selectOption,
+} from '../../../test/userActions';
 
 async function moveCategory(name: string, actionName: 'moveUp' | 'moveDown') {
-  fireEvent(
-    screen.getByRole('button', {name: `Edit ${name}`}),
-    'accessibilityAction',
-    {nativeEvent: {actionName}},
-  );
-  await waitUntilSettled();
+  await performAccessibilityAction(`Edit ${name}`, actionName);
 }
 
 describe('the category list', () => {

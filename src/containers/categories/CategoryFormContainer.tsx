@@ -37,7 +37,7 @@ export function CategoryFormContainer({
       params.category ?? createCategoryDraft(categories, params.type),
   });
   const [saveCategory, saveResult] = useSaveCategoryMutation();
-  const {submit} = useSubmit();
+  const {submitOnce} = useSubmit();
   const {discardDialog, closeScreen} = useDiscardGuard(form.formState.isDirty);
 
   async function saveDraft(draft: CategoryDraft): Promise<void> {
@@ -72,7 +72,9 @@ export function CategoryFormContainer({
         submission={{
           hasFailed:
             saveResult.isError && !isNameErrorCode(saveResult.error.code),
-          onSave: form.handleSubmit(draft => submit(() => saveDraft(draft))),
+          onSave: form.handleSubmit(draft =>
+            submitOnce(() => saveDraft(draft)),
+          ),
         }}
         onBack={navigation.goBack}
       />

@@ -16,7 +16,7 @@ import {
   getDraftAmount,
   hasUnsavedInput,
 } from '../../domain/entries/entryDraft';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import {useLocalNow} from '../../hooks/useLocalNow';
 import {useSubmit} from '../../hooks/useSubmit';
 import {EntryEditorScreen} from '../../screens/entries/EntryEditorScreen';
@@ -49,7 +49,7 @@ export function EntryEditorContainer({
   const [now, refreshNow] = useLocalNow(useIsInForeground());
   const {currentData: homeSummary} = useGetHomeSummaryQuery(now.localDate);
   const [applyEntryChange] = useApplyEntryChangeMutation();
-  const {submit, hasFailed} = useSubmit();
+  const {submitOnce, hasFailed} = useSubmit();
   const {discardDialog, closeScreen} = useDiscardGuard(
     hasUnsavedInput(draft, format),
   );
@@ -60,7 +60,7 @@ export function EntryEditorContainer({
   }, [dispatch]);
 
   function submitChange(change: EntryChange, message: string): void {
-    submit(async () => {
+    submitOnce(async () => {
       const undoChange = await applyEntryChange(change).unwrap();
       dispatch(showToast({message, undoChange}));
       closeScreen();

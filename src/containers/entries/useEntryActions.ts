@@ -18,6 +18,10 @@ export function useEntryActions(): EntryActions {
           savedEntries: [],
           deletedIds: [entry.id],
         });
+        // The second of two quick taps deletes nothing, and must not replace Undo.
+        if (undoChange?.savedEntries.length === 0) {
+          return;
+        }
         const message = undoChange
           ? 'Entry deleted'
           : 'Couldn’t delete the entry. Try again.';

@@ -4,7 +4,11 @@ import {
   buildFixedCost,
   buildIncomeSource,
 } from '../../../dev/samples/builders';
-import {getBalanceText, getFillLength} from '../../../test/liveValues';
+import {
+  getBalanceText,
+  getEarnedText,
+  getFillLength,
+} from '../../../test/liveValues';
 import {US_REGION} from '../../../test/regions';
 import {advanceTime, renderApp} from '../../../test/renderApp';
 import {pressButton, restartApp} from '../../../test/userActions';
@@ -78,7 +82,7 @@ describe('the bar scale', () => {
   it('has no label with no earnings and a zero balance', async () => {
     await renderApp();
 
-    expect(screen.queryByText('$0')).not.toBeOnTheScreen();
+    expect(screen.getByTestId('bar-scale')).not.toHaveTextContent(/\d/);
   });
 });
 
@@ -118,7 +122,7 @@ describe('Home', () => {
     await renderApp({ledger: deficitLedger});
 
     expect(
-      screen.getByLabelText('Thursday, 21 January, +$110.00'),
+      screen.getByLabelText('Today, by midnight, +$110.00'),
     ).toBeOnTheScreen();
   });
 
@@ -169,10 +173,10 @@ describe('hiding amounts', () => {
     expect(screen.queryAllByLabelText(/\$/)).toEqual([]);
   });
 
-  it('masks the live figure', async () => {
+  it('masks the live figures', async () => {
     await hideAmounts();
 
-    expect(getBalanceText()).toBe('−••••');
+    expect([getBalanceText(), getEarnedText()]).toEqual(['−••••', '••••']);
   });
 
   it('keeps the bar moving', async () => {

@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import {useLocalNow} from '../../hooks/useLocalNow';
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {usePreference} from '../../store/hooks';

@@ -44,7 +44,7 @@ describe('prices', () => {
 
   it.each([
     ['offline', /You’re offline/],
-    ['storeRefusal', /couldn’t complete the request/],
+    ['storeRefused', /couldn’t complete the request/],
     ['paymentsRestricted', /Purchases are turned off/],
     ['productMissing', /isn’t offering every membership/],
   ] as const)(
@@ -228,7 +228,7 @@ describe('Restore purchases', () => {
 
   it.each([
     ['offline', /You’re offline/],
-    ['storeRefusal', /couldn’t complete the request/],
+    ['storeRefused', /couldn’t complete the request/],
     ['diskFull', /Couldn’t save your membership/],
   ] as const)(
     'keeps the tier on the fault %s',

@@ -1,18 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {waitForDelay} from '../../../dev/fakes/waitForDelay';
-import {advanceTime, renderApp, setAppState} from '../../../test/renderApp';
+import {advanceTime, renderApp} from '../../../test/renderApp';
 import type {TestDevice} from '../../../test/testDevice';
+import {returnFromBackground} from '../../../test/userActions';
 import {PRODUCT_IDS} from '../../domain/membership/products';
 import {BILLING_TIMEOUT_MS} from '../../store/membershipApi';
 
 async function getCachedTier({repositories}: TestDevice) {
   const {tier} = await repositories.entitlement.getEntitlement();
   return tier;
-}
-
-async function returnToForeground() {
-  await setAppState('background');
-  await setAppState('active');
 }
 
 describe('at launch', () => {
@@ -39,7 +35,7 @@ describe('at launch', () => {
 
   it.each([
     'offline',
-    'storeRefusal',
+    'storeRefused',
     'storeTimeout',
     'storeSignedOut',
   ] as const)('keeps the cached tier on the fault %s', async fault => {
@@ -66,7 +62,7 @@ describe('on foreground', () => {
     device.services.billing.deliverPurchase(PRODUCT_IDS.upgrade);
     device.services.billing.refundProduct(PRODUCT_IDS.upgrade);
 
-    await returnToForeground();
+    await returnFromBackground();
 
     expect(await getCachedTier(device)).toBe('tier1');
   });
@@ -76,7 +72,7 @@ describe('on foreground', () => {
     device.services.billing.refundProduct(PRODUCT_IDS.tier2);
     device.services.billing.deliverPurchase(PRODUCT_IDS.tier2);
 
-    await returnToForeground();
+    await returnFromBackground();
 
     expect(await getCachedTier(device)).toBe('tier2');
   });
@@ -90,7 +86,7 @@ describe('on foreground', () => {
         await waitForDelay(2000);
         return {ownedProductIds: [], revokedProductIds: [PRODUCT_IDS.tier2]};
       });
-    await returnToForeground();
+    await returnFromBackground();
 
     billing.deliverPurchase(PRODUCT_IDS.tier2);
     await advanceTime(2000);

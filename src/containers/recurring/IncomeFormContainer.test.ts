@@ -130,6 +130,20 @@ describe('a raise on 1 June', () => {
     ]);
   });
 
+  it('can be cancelled while its date is in the future', async () => {
+    const listPeriods = await saveRaise();
+    await selectOption('From a chosen date');
+    await pickValue(/^Apply from/, '2027-07-01');
+    await pressButton('Apply');
+
+    await pressButton('Cancel this change');
+
+    expect((await listPeriods()).at(-1)).toMatchObject({
+      amountMinor: 300_000,
+      endDate: null,
+    });
+  });
+
   it('applies to all days', async () => {
     const listPeriods = await saveRaise();
 

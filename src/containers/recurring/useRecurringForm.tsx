@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {type DefaultValues, useForm, type UseFormReturn} from 'react-hook-form';
 import {EffectiveDateDialog} from '../../components/recurring/EffectiveDateDialog';
-import type {FormSubmission} from '../../components/recurring/FormFooter';
+import type {FormSubmission} from '../../components/ui/FormFooter';
 import {Dialog} from '../../components/ui/Dialog';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {useServices} from '../../contexts/ServicesContext';
@@ -10,12 +10,12 @@ import {formatDate} from '../../domain/dates/formatDate';
 import {getEarlierDate, type LocalDate} from '../../domain/dates/localDate';
 import type {AmountFormat} from '../../domain/money/amountFormat';
 import type {CycleTerms} from '../../domain/recurring/cycle';
-import {hasDaysBefore} from '../../domain/recurring/periods';
 import {
   applyPeriodEdit,
-  hasChangedTerms,
-  type RecurringFormValues,
-} from '../../domain/recurring/recurringForm';
+  listChangedFields,
+} from '../../domain/recurring/periodEdit';
+import {hasDaysBefore} from '../../domain/recurring/periods';
+import type {RecurringFormValues} from '../../domain/recurring/recurringForm';
 import type {RecurringItem} from '../../domain/recurring/recurringItem';
 import {useSubmit} from '../../hooks/useSubmit';
 import {useToday} from '../../store/hooks';
@@ -51,7 +51,7 @@ export function useRecurringForm<
   const today = useToday();
   const {clock} = useServices();
   const form = useForm<Values>({defaultValues});
-  const {submit, hasFailed} = useSubmit();
+  const {submitOnce, hasFailed} = useSubmit();
   const [question, setQuestion] = useState<
     'startDate' | 'effectiveDate' | null
   >(null);
@@ -68,7 +68,7 @@ export function useRecurringForm<
     terms !== null &&
     startDate < today &&
     hasDaysBefore(periods, today) &&
-    hasChangedTerms(periods, terms);
+    listChangedFields(periods, terms, today).length > 0;
 
   function saveFrom(effectiveDate: LocalDate): void {
     setQuestion(null);
@@ -78,9 +78,13 @@ export function useRecurringForm<
         name: values.name.trim(),
         createdAt: item?.createdAt ?? clock.getNowMs(),
         deletedAt: null,
-        periods: applyPeriodEdit(periods, {terms, startDate}, effectiveDate),
+        periods: applyPeriodEdit(
+          periods,
+          {terms, startDate, effectiveDate},
+          today,
+        ),
       };
-      submit(() => saveItem(savedItem, values));
+      submitOnce(() => saveItem(savedItem, values));
     }
   }
 

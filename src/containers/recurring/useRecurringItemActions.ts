@@ -1,6 +1,10 @@
 import type {RecurringListProps} from '../../components/recurring/RecurringItemList';
 import {useServices} from '../../contexts/ServicesContext';
-import {pausePeriods, resumePeriods} from '../../domain/recurring/periods';
+import {
+  cancelScheduledPeriods,
+  pausePeriods,
+  resumePeriods,
+} from '../../domain/recurring/periods';
 import type {RecurringItem} from '../../domain/recurring/recurringItem';
 import {useToday} from '../../store/hooks';
 import {useFailureToast} from '../shared/useFailureToast';
@@ -12,7 +16,7 @@ export function useRecurringItemActions<Item extends RecurringItem>(
   purgeItem: Mutation<string>,
 ): Pick<
   RecurringListProps<Item>,
-  'today' | 'onPause' | 'onResume' | 'onDelete'
+  'today' | 'onPause' | 'onResume' | 'onCancelChange' | 'onDelete'
 > {
   const today = useToday();
   const {clock} = useServices();
@@ -28,6 +32,13 @@ export function useRecurringItemActions<Item extends RecurringItem>(
     onResume: item =>
       reportFailure(
         saveItem({...item, periods: resumePeriods(item.periods, today)}),
+      ),
+    onCancelChange: item =>
+      reportFailure(
+        saveItem({
+          ...item,
+          periods: cancelScheduledPeriods(item.periods, today),
+        }),
       ),
     onDelete: (item, keepsPastDays) =>
       reportFailure(

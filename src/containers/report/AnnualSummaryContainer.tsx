@@ -5,7 +5,7 @@ import type {ReportActions} from '../../components/report/reportActions';
 import {SegmentLayout} from '../../components/report/SegmentLayout';
 import {getYear, getYearRange} from '../../domain/dates/localDate';
 import {useToday} from '../../store/hooks';
-import {useLedgerSlice} from '../shared/useLedgerSlice';
+import {useLedgerAggregate} from '../shared/useLedgerAggregate';
 
 interface AnnualSummaryContainerProps {
   year: number;
@@ -17,7 +17,7 @@ export function AnnualSummaryContainer({
   actions,
 }: AnnualSummaryContainerProps): ReactElement {
   const today = useToday();
-  const ledger = useLedgerSlice(getYearRange(year));
+  const ledger = useLedgerAggregate(getYearRange(year));
   return (
     <SegmentLayout
       ledger={ledger}

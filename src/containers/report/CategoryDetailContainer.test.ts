@@ -1,12 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   buildEntry,
   buildFixedCost,
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import {openInsights} from '../../../test/openInsights';
-import {waitUntilSettled} from '../../../test/renderApp';
-import {pressButton} from '../../../test/userActions';
+import {
+  performAccessibilityAction,
+  pressButton,
+} from '../../../test/userActions';
 
 const ledger = {
   incomeSources: [buildIncomeSource()],
@@ -91,12 +93,7 @@ describe('Category Detail', () => {
   it('updates the trend after an entry is deleted', async () => {
     await openHomeCategory();
 
-    fireEvent(
-      screen.getByRole('button', {name: /Lamp$/}),
-      'accessibilityAction',
-      {nativeEvent: {actionName: 'delete'}},
-    );
-    await waitUntilSettled();
+    await performAccessibilityAction(/Lamp$/, 'delete');
 
     expect(
       screen.getByLabelText('Last 12 months, $3,735.00'),

@@ -8,7 +8,7 @@ import {
   type InsightsPeriod,
 } from '../../domain/reports/insights';
 import {useToday} from '../../store/hooks';
-import {useLedgerSlice} from '../shared/useLedgerSlice';
+import {useLedgerAggregate} from '../shared/useLedgerAggregate';
 
 interface InsightsContainerProps {
   period: InsightsPeriod;
@@ -19,7 +19,7 @@ export function InsightsContainer({
   period,
   actions,
 }: InsightsContainerProps): ReactElement {
-  const ledger = useLedgerSlice(getInsightsRange(period, useToday()));
+  const ledger = useLedgerAggregate(getInsightsRange(period, useToday()));
   return (
     <SegmentLayout
       ledger={ledger}

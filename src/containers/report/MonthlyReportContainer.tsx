@@ -9,7 +9,7 @@ import {
   type YearMonth,
 } from '../../domain/dates/localDate';
 import {useToday} from '../../store/hooks';
-import {useLedgerSlice} from '../shared/useLedgerSlice';
+import {useLedgerAggregate} from '../shared/useLedgerAggregate';
 
 interface MonthlyReportContainerProps {
   month: YearMonth;
@@ -21,7 +21,7 @@ export function MonthlyReportContainer({
   actions,
 }: MonthlyReportContainerProps): ReactElement {
   const today = useToday();
-  const ledger = useLedgerSlice(getMonthRange(month));
+  const ledger = useLedgerAggregate(getMonthRange(month));
   return (
     <SegmentLayout
       ledger={ledger}

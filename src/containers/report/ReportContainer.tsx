@@ -25,17 +25,18 @@ export function ReportContainer(): ReactElement {
   const hasAnnualSummary = useHasFeature('annualSummary');
   const hasInsights = useHasFeature('insights');
   const [segment, setSegment] = useState<ReportSegment>('month');
-  // month and year follow today until the user picks one.
+  // Null follows today into the next month or year.
   const [month, setMonth] = useState<YearMonth | null>(null);
   const [year, setYear] = useState<number | null>(null);
   const [period, setPeriod] = useState<InsightsPeriod>('last30Days');
 
   const actions: ReportActions = {
     onOpenMonth(nextMonth) {
-      setMonth(nextMonth);
+      setMonth(nextMonth === getYearMonth(today) ? null : nextMonth);
       setSegment('month');
     },
-    onOpenYear: setYear,
+    onOpenYear: nextYear =>
+      setYear(nextYear === getYear(today) ? null : nextYear),
     onChangeInsightsPeriod: setPeriod,
     onOpenDay: date => navigation.navigate('DayDetail', {date}),
     onOpenCategory: categoryId =>

@@ -218,8 +218,8 @@ describe('a scan without a result', () => {
   });
 
   it.each([
-    ['captureFailure', 'Couldn’t take the photo. Try again.'],
-    ['photoUnreadable', UNREADABLE_MESSAGE],
+    ['captureFailed', 'Couldn’t take the photo. Try again.'],
+    ['unreadableImage', UNREADABLE_MESSAGE],
   ] as const)('explains %s', async (fault, expectedMessage) => {
     await renderApp({faults: [fault]});
 
@@ -252,10 +252,10 @@ describe('a scan without a result', () => {
   });
 
   it('can be retried', async () => {
-    const {faults} = await renderApp({faults: ['captureFailure']});
+    const {faults} = await renderApp({faults: ['captureFailed']});
     await photographReceipt();
 
-    faults.delete('captureFailure');
+    faults.delete('captureFailed');
     await pressButton('Take photo');
 
     expect(screen.getByRole('radio', {name: 'TOTAL, $68.50'})).toBeChecked();

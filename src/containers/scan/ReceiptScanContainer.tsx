@@ -3,7 +3,7 @@ import {type ReactElement, useReducer, useRef, useState} from 'react';
 import {isCameraNeeded} from '../../components/scan/scanState';
 import {useIsAppCovered} from '../../contexts/AppLockContext';
 import {useServices} from '../../contexts/ServicesContext';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import type {RootScreenProps} from '../../navigation/routes';
 import {ReceiptScanScreen} from '../../screens/scan/ReceiptScanScreen';
 import type {CameraHandle, CameraState} from '../../services/camera/camera';

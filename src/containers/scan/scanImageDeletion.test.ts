@@ -16,7 +16,7 @@ describe.each(['Take photo', 'Choose a photo'])(
       expect(await services.temporaryFiles.listFiles()).toEqual([]);
     });
 
-    it.each(['photoUnreadable', 'noAmount'] as const)(
+    it.each(['unreadableImage', 'noAmount'] as const)(
       'is deleted after %s',
       async fault => {
         const {services} = await renderApp({faults: [fault]});
@@ -97,7 +97,7 @@ describe('at launch', () => {
     },
   );
 
-  it('keeps a CSV export', async () => {
+  it('keeps a file that is not a scan image', async () => {
     const device = await createTestDevice();
     const {temporaryFiles} = device.services;
     temporaryFiles.createFile('Greenby.csv');

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
-import {useIsInForeground} from '../../hooks/useAppState';
+import {useIsInForeground} from '../../hooks/useIsInForeground';
 import type {CameraPermissionStatus} from '../../services/camera/cameraPermission';
 
 interface CameraPermissionState {

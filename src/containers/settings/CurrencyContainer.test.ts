@@ -8,6 +8,7 @@ import {
 import {getBalanceText} from '../../../test/liveValues';
 import {renderApp} from '../../../test/renderApp';
 import {
+  addExpense,
   fillField,
   openTab,
   pressButton,
@@ -173,5 +174,16 @@ describe('a failed currency change', () => {
       currencyCode: 'USD',
       storedMinorDigits: 2,
     });
+  });
+});
+
+describe('a pending Undo, which holds amounts at the old scale', () => {
+  it('is withdrawn by a currency change', async () => {
+    await renderApp();
+    await addExpense('Food', '5');
+
+    await changeCurrencies(['KWD']);
+
+    expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
   });
 });

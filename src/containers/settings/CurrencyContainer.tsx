@@ -14,7 +14,7 @@ export function CurrencyContainer({
   const [nextCurrency, setNextCurrency] = useState<Currency | null>(null);
   const [changeCurrency, {isLoading, isError, reset}] =
     useChangeCurrencyMutation();
-  const {submit} = useSubmit();
+  const {submitOnce} = useSubmit();
 
   function selectCurrency(currency: Currency): void {
     if (currency.code === currencyCode) {
@@ -26,7 +26,7 @@ export function CurrencyContainer({
   }
 
   function confirmCurrency({code}: Currency): void {
-    submit(async () => {
+    submitOnce(async () => {
       await changeCurrency(code).unwrap();
       setNextCurrency(null);
       navigation.goBack();

@@ -5,6 +5,7 @@ import {
   buildFixedCost,
   buildIncomeSource,
 } from '../../../dev/samples/builders';
+import {openBackupScreen} from '../../../test/backupActions';
 import {advanceTime, launchApp, renderApp} from '../../../test/renderApp';
 import {createTestDevice} from '../../../test/testDevice';
 import {
@@ -166,5 +167,19 @@ describe('theme', () => {
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(getRow('Theme, System')).toBeOnTheScreen();
+  });
+});
+
+describe('a manual backup that iCloud has not uploaded', () => {
+  it('is not shown as a date', async () => {
+    await renderApp({tier: 'tier1', faults: ['iCloudFull']});
+    await openBackupScreen();
+    await pressButton('Back up now');
+
+    await pressButton('Back');
+
+    expect(
+      screen.getByLabelText('iCloud backup, Not uploaded'),
+    ).toBeOnTheScreen();
   });
 });

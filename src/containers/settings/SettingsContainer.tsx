@@ -1,13 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useServices} from '../../contexts/ServicesContext';
-import type {LocalDate} from '../../domain/dates/localDate';
-import {
-  convertToLocalDateTime,
-  getZonedInstant,
-} from '../../domain/dates/localTime';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
-import {usePreference, useSetting, useTier, useToday} from '../../store/hooks';
+import {usePreference, useSetting, useTier} from '../../store/hooks';
 import {
   useGetFixedCostsQuery,
   useGetIncomeSourcesQuery,
@@ -16,14 +10,7 @@ import {useUpdatePreferencesMutation} from '../../store/settingsApi';
 import {useAppLockSetting} from '../appLock/useAppLockSetting';
 import {useHasAutoBackupFailed} from '../backup/useHasAutoBackupFailed';
 import {useFailureToast} from '../shared/useFailureToast';
-
-function useLastBackupDate(): LocalDate | null {
-  const {clock} = useServices();
-  const lastBackupAt = useSetting('lastBackupAt');
-  return lastBackupAt === null
-    ? null
-    : convertToLocalDateTime(getZonedInstant(lastBackupAt, clock)).localDate;
-}
+import {useLastBackupText} from './useLastBackupText';
 
 export function SettingsContainer(): ReactElement {
   const navigation = useNavigation();
@@ -32,8 +19,7 @@ export function SettingsContainer(): ReactElement {
   const fixedCosts = useGetFixedCostsQuery(undefined, queryOptions);
   const tier = useTier();
   const currencyCode = useSetting('currencyCode');
-  const today = useToday();
-  const lastBackupDate = useLastBackupDate();
+  const lastBackupText = useLastBackupText();
   const hasAutoBackupFailed = useHasAutoBackupFailed();
   const appLock = useAppLockSetting();
   const theme = usePreference('theme');
@@ -46,8 +32,7 @@ export function SettingsContainer(): ReactElement {
       incomeSources={incomeSources.data}
       fixedCosts={fixedCosts.data}
       currencyCode={currencyCode}
-      today={today}
-      lastBackupDate={lastBackupDate}
+      lastBackupText={lastBackupText}
       hasAutoBackupFailed={hasAutoBackupFailed}
       appLock={appLock}
       theme={theme}

@@ -7,17 +7,17 @@ import type {Repositories} from '../repositories';
  * scaled up, so a currency with fewer decimals loses nothing.
  */
 export async function changeCurrency(
-  {settings}: Repositories,
+  {amounts, settings}: Repositories,
   currencyCode: string,
 ): Promise<Settings> {
   const {minorDigits} = getCurrency(currencyCode);
   const {storedMinorDigits} = await settings.getSettings();
   if (minorDigits > storedMinorDigits) {
-    await settings.scaleAmounts(10 ** (minorDigits - storedMinorDigits));
+    await amounts.scaleAmounts(10 ** (minorDigits - storedMinorDigits));
   }
   return settings.updateSettings({
     currencyCode,
-    storedMinorDigits: (await settings.hasAmounts())
+    storedMinorDigits: (await amounts.hasAmounts())
       ? Math.max(minorDigits, storedMinorDigits)
       : minorDigits,
   });

@@ -1,11 +1,10 @@
 import {type Category, listSelectableCategories} from '../entries/category';
-import type {EntryType} from '../entries/entry';
+import {ENTRY_TYPES, type EntryType} from '../entries/entry';
 import {findCurrency} from '../money/currencies';
 import type {PeriodDates} from '../recurring/periods';
 import type {RecurringItem} from '../recurring/recurringItem';
 import {normalizeName} from '../text';
 import {BackupError} from './backupError';
-import {ENTRY_TYPES} from './backupSchema';
 import type {Ledger} from './ledger';
 
 const LIST_NAMES = [

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import {CATEGORY_ICONS} from '../../data/categoryIcons';
 import {ALL_WEEKDAYS} from '../dates/localDate';
+import {ENTRY_TYPES} from '../entries/entry';
 import {CYCLES, type CycleTerms, MAX_CUSTOM_DAYS} from '../recurring/cycle';
 import type {IncomeTerms} from '../recurring/incomeSource';
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../text';
@@ -8,7 +9,6 @@ import {BackupError} from './backupError';
 
 export const BACKUP_FORMAT = 'greenby-backup';
 export const CURRENT_SCHEMA_VERSION = 2;
-export const ENTRY_TYPES = ['expense', 'extraIncome'] as const;
 
 const MAX_UTC_OFFSET_MINUTES = 1080;
 const MAX_STORED_MINOR_DIGITS = 3;

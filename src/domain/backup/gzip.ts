@@ -15,7 +15,7 @@ const HEADER_AND_TRAILER_SIZE_BYTES = 18;
 
 /**
  * The library brings its own process.nextTick, built on setTimeout, so each
- * awaited step also lets touches through.
+ * awaited step also yields to the event loop.
  */
 function runStreamStep(
   stream: ZlibStream,

@@ -12,7 +12,7 @@ export function scaleProgress(
   return ratio => onProgress(startRatio + ratio * (endRatio - startRatio));
 }
 
-/** Maps the index ranges of itemCount items, and lets touches through between them. */
+/** Maps the index ranges of itemCount items, and yields to the event loop between them. */
 export async function mapSlices<Result>(
   itemCount: number,
   sliceLength: number,

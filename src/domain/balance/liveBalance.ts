@@ -6,7 +6,7 @@ import {
   roundAmount,
 } from '../money/precision';
 import {summarizeDay} from '../reports/daySummary';
-import type {LedgerSlice} from '../reports/ledgerSlice';
+import type {LedgerAggregate} from '../reports/ledgerAggregate';
 import {calculateBarScale} from './barScale';
 import {
   calculateEarnedAmount,
@@ -31,7 +31,7 @@ export interface LiveBalance {
   scaleMinor: number;
 }
 
-export function createLiveDay(ledger: LedgerSlice): LiveDay {
+export function createLiveDay(ledger: LedgerAggregate): LiveDay {
   const {extraIncomeMinor, spentMinor} = summarizeDay(ledger, ledger.today);
   return {
     windows: listEarningWindows(ledger.incomeSources, ledger.today),

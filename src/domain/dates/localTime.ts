@@ -42,8 +42,12 @@ export function getZonedInstant(epochMs: number, clock: Clock): ZonedInstant {
   return {epochMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(epochMs)};
 }
 
+export function getLocalDateTime(epochMs: number, clock: Clock): LocalDateTime {
+  return convertToLocalDateTime(getZonedInstant(epochMs, clock));
+}
+
 export function getLocalNow(clock: Clock): LocalDateTime {
-  return convertToLocalDateTime(getZonedInstant(clock.getNowMs(), clock));
+  return getLocalDateTime(clock.getNowMs(), clock);
 }
 
 /**

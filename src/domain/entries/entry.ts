@@ -1,7 +1,9 @@
 import type {LocalDate} from '../dates/localDate';
 import {convertToLocalDateTime, type LocalDateTime} from '../dates/localTime';
 
-export type EntryType = 'expense' | 'extraIncome';
+export const ENTRY_TYPES = ['expense', 'extraIncome'] as const;
+
+export type EntryType = (typeof ENTRY_TYPES)[number];
 export type EntrySource = 'manual' | 'scan';
 
 /** Every `…At` field is milliseconds since the Unix epoch. */

@@ -102,6 +102,7 @@ describe('formatCsvEntries', () => {
 
         expect(Note.replace(/^'(?='*[=+\-@\t\r])/, '')).toBe(note);
       }),
+      {seed: 1},
     );
   });
 });

@@ -30,6 +30,10 @@ export type Feature = keyof typeof FEATURE_TIERS;
 
 export const ACTIVE_SOURCE_LIMIT = 3;
 
+export function getRequiredTierName(feature: Feature): string {
+  return TIER_NAMES[FEATURE_TIERS[feature]];
+}
+
 export function hasFeature(tier: Tier, feature: Feature): boolean {
   return TIERS.indexOf(tier) >= TIERS.indexOf(FEATURE_TIERS[feature]);
 }

@@ -1,7 +1,7 @@
 import {classifyLabel} from './classifyLabel';
 import type {LabelKind} from './labelTable';
-import {normalizeText} from './normalizeText';
-import {parseAmounts} from './parseAmounts';
+import {normalizeReceiptText} from './normalizeReceiptText';
+import {findReceiptNumbers} from './findReceiptNumbers';
 import type {TextLine} from './textLine';
 
 /** Two spaces, so that numbers of adjacent lines never parse as digit groups. */
@@ -72,8 +72,10 @@ function removeCountsAndCodes(
 }
 
 function parseRow(row: readonly TextLine[], minorDigits: number): ParsedRow {
-  const text = row.map(line => normalizeText(line.text)).join(LINE_SEPARATOR);
-  const numbers = parseAmounts(text, minorDigits);
+  const text = row
+    .map(line => normalizeReceiptText(line.text))
+    .join(LINE_SEPARATOR);
+  const numbers = findReceiptNumbers(text, minorDigits);
   const prices = numbers.filter(({isPrice}) => isPrice);
   // The other numbers of a row are quantities and codes, and stay in the label.
   const selectedNumbers = prices.length > 0 ? prices : numbers.slice(-1);

@@ -6,7 +6,7 @@ const SLOPE_STEP_COUNT = 20;
 const SLOPE_PENALTY = 1;
 /** Bounds the comparisons per line, which keeps the running time near linear. */
 const NEIGHBOR_COUNT = 12;
-/** Vertical distances between box centres, in line heights. */
+/** Vertical distances between box centers, in line heights. */
 const ALIGNMENT_TOLERANCE = 0.5;
 const ROW_TOLERANCE = 0.6;
 

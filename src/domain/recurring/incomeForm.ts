@@ -2,6 +2,7 @@ import {ALL_WEEKDAYS, type LocalDate} from '../dates/localDate';
 import type {ClockTime} from '../dates/localTime';
 import type {AmountFormat} from '../money/amountFormat';
 import type {CountingWindow, IncomeSource, IncomeTerms} from './incomeSource';
+import {getCurrentTerms} from './periods';
 import {
   createRecurringFormValues,
   parseCycleTerms,
@@ -20,7 +21,7 @@ export function createIncomeFormValues(
   today: LocalDate,
   format: AmountFormat,
 ): IncomeFormValues {
-  const terms = source?.periods.at(-1);
+  const terms = source && getCurrentTerms(source.periods, today);
   return {
     ...createRecurringFormValues(source, today, format),
     window: terms?.window ?? 'allDay24h',

@@ -32,22 +32,17 @@ export function findPeriodOn<Terms>(
   );
 }
 
-export function getLastPeriod<Terms>(
-  periods: readonly Period<Terms>[],
-): Period<Terms> {
-  const lastPeriod = periods.at(-1);
-  if (!lastPeriod) {
-    throw new RangeError('periods must not be empty');
-  }
-  return lastPeriod;
-}
-
-/** Returns the terms in force today, or the latest ones if none are. */
+/** Returns the terms of the latest period that has started, or else of the first. */
 export function getCurrentTerms<Terms>(
   periods: readonly Period<Terms>[],
   today: LocalDate,
 ): Terms {
-  return findPeriodOn(periods, today) ?? getLastPeriod(periods);
+  const period =
+    periods.filter(({startDate}) => startDate <= today).at(-1) ?? periods[0];
+  if (!period) {
+    throw new RangeError('periods must not be empty');
+  }
+  return period;
 }
 
 export function getStartDate(periods: readonly PeriodDates[]): LocalDate {
@@ -98,20 +93,16 @@ function splitPeriods<Terms>(
   return {earlierPeriods: pausePeriods(startedPeriods, date), laterPeriods};
 }
 
-/** Applies terms from effectiveDate on. Earlier days and pauses are unchanged. */
+/** Applies changes from effectiveDate on. Earlier days and pauses are unchanged. */
 export function applyTerms<Terms>(
   periods: readonly Period<Terms>[],
-  terms: Terms,
+  changes: Partial<NoInfer<Terms>>,
   effectiveDate: LocalDate,
 ): Period<Terms>[] {
   const {earlierPeriods, laterPeriods} = splitPeriods(periods, effectiveDate);
   return [
     ...earlierPeriods,
-    ...laterPeriods.map(({startDate, endDate}) => ({
-      ...terms,
-      startDate,
-      endDate,
-    })),
+    ...laterPeriods.map(period => ({...period, ...changes})),
   ];
 }
 
@@ -158,4 +149,15 @@ export function resumePeriods<Terms>(
       endDate: laterPeriods[index + 1]?.startDate ?? null,
     })),
   ];
+}
+
+/** Drops the periods that start after today, and continues today's terms. */
+export function cancelScheduledPeriods<Terms>(
+  periods: readonly Period<Terms>[],
+  today: LocalDate,
+): Period<Terms>[] {
+  return resumePeriods(
+    periods.filter(period => period.startDate <= today),
+    today,
+  );
 }

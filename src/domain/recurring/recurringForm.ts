@@ -3,13 +3,7 @@ import type {AmountFormat} from '../money/amountFormat';
 import {formatMagnitude} from '../money/formatAmount';
 import {parseAmount, type ParsedAmount} from '../money/parseAmount';
 import {type Cycle, type CycleTerms, isValidCustomDays} from './cycle';
-import {
-  applyTerms,
-  getLastPeriod,
-  getStartDate,
-  moveStartDate,
-  type Period,
-} from './periods';
+import {getCurrentTerms, getStartDate} from './periods';
 import type {RecurringItem} from './recurringItem';
 
 /** The fields that the income form and the fixed cost form share. */
@@ -20,12 +14,6 @@ export interface RecurringFormValues {
   storedAmountMinor: number | null;
   cycle: Cycle;
   customDaysText: string;
-  startDate: LocalDate;
-}
-
-/** A valid form, ready to be applied to an item's periods. */
-export interface PeriodEdit<Terms> {
-  terms: Terms;
   startDate: LocalDate;
 }
 
@@ -44,7 +32,7 @@ export function createRecurringFormValues(
       startDate: today,
     };
   }
-  const {amountMinor, cycle, customDays} = getLastPeriod(item.periods);
+  const {amountMinor, cycle, customDays} = getCurrentTerms(item.periods, today);
   return {
     name: item.name,
     amountText: formatMagnitude(amountMinor, format),
@@ -87,29 +75,4 @@ export function parseCycleTerms(
     return null;
   }
   return {amountMinor, cycle, customDays};
-}
-
-export function hasChangedTerms<Terms>(
-  periods: readonly Period<Terms>[],
-  terms: Terms,
-): boolean {
-  const lastPeriod = getLastPeriod(periods);
-  return (
-    JSON.stringify({...lastPeriod, ...terms}) !== JSON.stringify(lastPeriod)
-  );
-}
-
-/** Applies edit to periods, which are empty for a new item. */
-export function applyPeriodEdit<Terms>(
-  periods: readonly Period<Terms>[],
-  {terms, startDate}: PeriodEdit<Terms>,
-  effectiveDate: LocalDate,
-): Period<Terms>[] {
-  if (periods.length === 0) {
-    return [{...terms, startDate, endDate: null}];
-  }
-  const movedPeriods = moveStartDate(periods, startDate);
-  return hasChangedTerms(periods, terms)
-    ? applyTerms(movedPeriods, terms, effectiveDate)
-    : movedPeriods;
 }

@@ -4,7 +4,7 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {getYearRange} from '../dates/localDate';
 import {createAnnualSummary} from './annualSummary';
 
@@ -12,7 +12,7 @@ const incomeSources = [buildIncomeSource({amountMinor: 24_000})];
 
 async function readSummary(ledger: SampleLedger, today: string, year = 2027) {
   return createAnnualSummary(
-    await createLedgerSlice(ledger, getYearRange(year), today),
+    await createLedgerAggregate(ledger, getYearRange(year), today),
   );
 }
 

@@ -11,7 +11,7 @@ import {
   type DaySummary,
   summarizeDays,
 } from './daySummary';
-import type {LedgerSlice} from './ledgerSlice';
+import type {LedgerAggregate} from './ledgerAggregate';
 import {calculateExpenseMix} from './mix';
 import {type RangeSummary, summarizeRange} from './rangeSummary';
 
@@ -50,7 +50,7 @@ function findBestMonth(months: readonly AnnualMonth[]): AnnualMonth | null {
 }
 
 /** ledger.range must be one calendar year. */
-export function createAnnualSummary(ledger: LedgerSlice): AnnualSummary {
+export function createAnnualSummary(ledger: LedgerAggregate): AnnualSummary {
   const year = getYear(ledger.range.firstDate);
   const months = listMonths(year).map(month => {
     const range = getMonthRange(month);

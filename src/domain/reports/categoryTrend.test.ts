@@ -1,5 +1,5 @@
 import {buildEntry} from '../../../dev/samples/builders';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {createCategoryTrend, getCategoryTrendRange} from './categoryTrend';
 
 const TODAY = '2027-03-10';
@@ -15,7 +15,7 @@ describe('createCategoryTrend', () => {
         buildEntry({localDate, amountMinor: 1000}),
         buildEntry({localDate: '2027-02-15', amountMinor: 3000}),
       ];
-      const ledger = await createLedgerSlice(
+      const ledger = await createLedgerAggregate(
         {entries},
         getCategoryTrendRange(TODAY),
         TODAY,

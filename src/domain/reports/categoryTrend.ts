@@ -7,7 +7,7 @@ import {
   type YearMonth,
 } from '../dates/localDate';
 import {sumBy} from '../sumBy';
-import type {LedgerSlice} from './ledgerSlice';
+import type {LedgerAggregate} from './ledgerAggregate';
 import {type RangeSummary, summarizeRange} from './rangeSummary';
 
 const TREND_MONTH_COUNT = 12;
@@ -38,7 +38,7 @@ export function getCategoryTrendRange(today: LocalDate): DateRange {
 }
 
 function summarizeCategory(
-  categoryLedger: LedgerSlice,
+  categoryLedger: LedgerAggregate,
   range: DateRange,
 ): CategorySummary {
   const summary = summarizeRange(categoryLedger, range);
@@ -54,7 +54,7 @@ function summarizeCategory(
  * ledger.totalsByDate must hold only the entries of categoryId.
  */
 export function createCategoryTrend(
-  ledger: LedgerSlice,
+  ledger: LedgerAggregate,
   categoryId: string,
 ): CategoryTrend {
   const categoryLedger = {

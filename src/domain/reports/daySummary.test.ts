@@ -4,7 +4,7 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {getMonthRange} from '../dates/localDate';
 import {countDaysBySign, summarizeDay, summarizeDays} from './daySummary';
 
@@ -19,7 +19,10 @@ const buildExpense = (amountMinor: number, localDate = PAST_DATE) =>
   buildEntry({amountMinor, localDate});
 
 async function readDay(ledger: SampleLedger, date = PAST_DATE) {
-  return summarizeDay(await createLedgerSlice(ledger, JANUARY, TODAY), date);
+  return summarizeDay(
+    await createLedgerAggregate(ledger, JANUARY, TODAY),
+    date,
+  );
 }
 
 describe('summarizeDay', () => {
@@ -70,7 +73,7 @@ describe('summarizeDay', () => {
     });
 
     it('is neutral when the currency displays the balance as zero', async () => {
-      const ledger = await createLedgerSlice(
+      const ledger = await createLedgerAggregate(
         {entries: [buildExpense(40)]},
         JANUARY,
         TODAY,
@@ -139,7 +142,7 @@ describe('summarizeDay', () => {
 
 describe('countDaysBySign', () => {
   it('leaves out today, a zero balance, and untracked and future days', async () => {
-    const ledger = await createLedgerSlice(
+    const ledger = await createLedgerAggregate(
       {
         incomeSources: [buildIncomeSource({startDate: '2027-01-16'})],
         entries: [

@@ -8,8 +8,8 @@ import {type AmountSign, getAmountSign, roundAmount} from '../money/precision';
 import {
   type EntryTotals,
   getTrackedRange,
-  type LedgerSlice,
-} from './ledgerSlice';
+  type LedgerAggregate,
+} from './ledgerAggregate';
 import {calculateAccruals, combineTotals, type Totals} from './totals';
 
 export type DayStatus = 'untracked' | 'finished' | 'inProgress' | 'future';
@@ -34,7 +34,7 @@ const NO_ENTRIES: EntryTotals = {
   entryCount: 0,
 };
 
-function getDayStatus(ledger: LedgerSlice, date: LocalDate): DayStatus {
+function getDayStatus(ledger: LedgerAggregate, date: LocalDate): DayStatus {
   if (date > ledger.today) {
     return 'future';
   }
@@ -60,7 +60,10 @@ export function isDayTracked({status}: Pick<DaySummary, 'status'>): boolean {
 }
 
 /** Today counts with its full-day earnings. */
-export function summarizeDay(ledger: LedgerSlice, date: LocalDate): DaySummary {
+export function summarizeDay(
+  ledger: LedgerAggregate,
+  date: LocalDate,
+): DaySummary {
   const totals = combineTotals(
     calculateAccruals(ledger, getTrackedRange(ledger, getDayRange(date))),
     ledger.totalsByDate[date] ?? NO_ENTRIES,
@@ -80,7 +83,7 @@ export function summarizeDay(ledger: LedgerSlice, date: LocalDate): DaySummary {
 }
 
 export function summarizeDays(
-  ledger: LedgerSlice,
+  ledger: LedgerAggregate,
   range: DateRange,
 ): DaySummary[] {
   return listDates(range).map(date => summarizeDay(ledger, date));

@@ -13,7 +13,7 @@ import {
 import {type Category, listSelectableCategories} from '../entries/category';
 import type {Entry} from '../entries/entry';
 import {type DaySummary, summarizeDay, summarizeDays} from './daySummary';
-import type {LedgerSlice} from './ledgerSlice';
+import type {LedgerAggregate} from './ledgerAggregate';
 import {calculateIncomeMix, type MixSlice} from './mix';
 import {calculateMonthOutlook, type MonthOutlook} from './monthOutlook';
 import {calculateTotals} from './totals';
@@ -23,7 +23,7 @@ const RECENT_DAY_COUNT = 31;
 const FREQUENT_CATEGORY_COUNT = 5;
 
 export interface HomeSummary {
-  todayLedger: LedgerSlice;
+  todayLedger: LedgerAggregate;
   liveDay: LiveDay;
   /** Today's entries, newest first. */
   entries: Entry[];
@@ -44,7 +44,7 @@ export function getHomeRange(today: LocalDate): DateRange {
 }
 
 /** Equally used categories stay in the user's order. */
-function listFrequentCategories(ledger: LedgerSlice): Category[] {
+function listFrequentCategories(ledger: LedgerAggregate): Category[] {
   const countEntries = (category: Category): number =>
     ledger.totalsByCategoryId[category.id]?.entryCount ?? 0;
   return listSelectableCategories(ledger.categories, 'expense')
@@ -54,8 +54,8 @@ function listFrequentCategories(ledger: LedgerSlice): Category[] {
 
 /** recentLedger covers getHomeRange(today), and todayLedger only today. */
 export function summarizeHome(
-  recentLedger: LedgerSlice,
-  todayLedger: LedgerSlice,
+  recentLedger: LedgerAggregate,
+  todayLedger: LedgerAggregate,
   entries: Entry[],
 ): HomeSummary {
   const {today} = todayLedger;
@@ -77,7 +77,7 @@ export function summarizeHome(
 
 /** Returns today's income mix with each source's earnings up to msOfDay. */
 export function calculateLiveIncomeMix(
-  todayLedger: LedgerSlice,
+  todayLedger: LedgerAggregate,
   msOfDay: number,
 ): MixSlice[] {
   return calculateIncomeMix(todayLedger, source =>

@@ -1,6 +1,6 @@
 import {buildEntry, buildIncomeSource} from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {MS_PER_HOUR} from '../dates/localTime';
 import {createInsights, getInsightsRange} from './insights';
 
@@ -10,7 +10,7 @@ const OFFICE_HOURS = {workStart: '09:00', workEnd: '17:00'};
 
 async function readInsights(ledger: SampleLedger) {
   return createInsights(
-    await createLedgerSlice(
+    await createLedgerAggregate(
       ledger,
       getInsightsRange('last30Days', TODAY),
       TODAY,

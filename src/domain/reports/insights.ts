@@ -13,7 +13,7 @@ import {MS_PER_HOUR} from '../dates/localTime';
 import {intersectPeriod} from '../recurring/periods';
 import {type CategoryShare, listCategoryShares} from './categoryShares';
 import {sumCountedMs} from './countedHours';
-import {getTrackedRange, type LedgerSlice} from './ledgerSlice';
+import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
 import {calculateExpenseMix, calculateIncomeMix, type MixSlice} from './mix';
 import {type RangeSummary, summarizeRange} from './rangeSummary';
 
@@ -73,7 +73,7 @@ export function calculateEarningMs(
 }
 
 /** Covers ledger.range. Today counts with its full earnings and its full hours. */
-export function createInsights(ledger: LedgerSlice): Insights {
+export function createInsights(ledger: LedgerAggregate): Insights {
   const {categories, incomeSources} = ledger;
   const summary = summarizeRange(ledger, ledger.range);
   const {earnedMinor, extraIncomeMinor, incomeMinor} = summary;

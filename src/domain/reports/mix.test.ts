@@ -4,14 +4,14 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {DEFAULT_CATEGORIES} from '../../data/defaultCategories';
 import {getMonthRange} from '../dates/localDate';
 import {sumBy} from '../sumBy';
 import {calculateExpenseMix, calculateIncomeMix, type MixSlice} from './mix';
 
 function readTenDays(ledger: SampleLedger) {
-  return createLedgerSlice(ledger, getMonthRange('2027-01'), '2027-01-10');
+  return createLedgerAggregate(ledger, getMonthRange('2027-01'), '2027-01-10');
 }
 
 function listAmounts(mix: MixSlice[]) {

@@ -7,7 +7,7 @@ import {
   type IncomeSource,
 } from '../recurring/incomeSource';
 import {sumBy} from '../sumBy';
-import {getTrackedRange, type LedgerSlice} from './ledgerSlice';
+import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
 
 /** One income source's or category's part of a total. */
 export interface MixSlice {
@@ -19,7 +19,7 @@ export interface MixSlice {
 }
 
 /** Rounds the running total, so that the slices add up to the rounded total. */
-function roundSlices(ledger: LedgerSlice, slices: MixSlice[]): MixSlice[] {
+function roundSlices(ledger: LedgerAggregate, slices: MixSlice[]): MixSlice[] {
   let runningTotalMinor = 0;
   return slices.map(slice => {
     const previousMinor = roundAmount(runningTotalMinor, ledger.precision);
@@ -35,7 +35,10 @@ function rankSlices(slices: MixSlice[]): MixSlice[] {
     .sort((first, second) => second.amountMinor - first.amountMinor);
 }
 
-function listCategorySlices(ledger: LedgerSlice, type: EntryType): MixSlice[] {
+function listCategorySlices(
+  ledger: LedgerAggregate,
+  type: EntryType,
+): MixSlice[] {
   const trackedRange = getTrackedRange(ledger, ledger.range);
   const fixedCostSlices = ledger.categories
     .filter(category => category.type === type)
@@ -57,7 +60,7 @@ function listCategorySlices(ledger: LedgerSlice, type: EntryType): MixSlice[] {
 }
 
 /** Returns entries and fixed costs by category over ledger.range, largest first. */
-export function calculateExpenseMix(ledger: LedgerSlice): MixSlice[] {
+export function calculateExpenseMix(ledger: LedgerAggregate): MixSlice[] {
   return rankSlices(listCategorySlices(ledger, 'expense'));
 }
 
@@ -66,7 +69,7 @@ export function calculateExpenseMix(ledger: LedgerSlice): MixSlice[] {
  * largest first. By default today counts with its full-day earnings.
  */
 export function calculateIncomeMix(
-  ledger: LedgerSlice,
+  ledger: LedgerAggregate,
   getEarnedMinor: (source: IncomeSource) => number = source =>
     calculateSourceEarnings(source, getTrackedRange(ledger, ledger.range)),
 ): MixSlice[] {

@@ -4,7 +4,7 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {getHomeRange} from './homeSummary';
 import {calculateMonthOutlook} from './monthOutlook';
 
@@ -12,7 +12,7 @@ const SALARY = {cycle: 'monthly', amountMinor: 300_000} as const;
 
 async function loadOutlook(today: string, ledger: SampleLedger) {
   return calculateMonthOutlook(
-    await createLedgerSlice(ledger, getHomeRange(today), today),
+    await createLedgerAggregate(ledger, getHomeRange(today), today),
   );
 }
 

@@ -5,7 +5,7 @@ import {
   getYearMonth,
 } from '../dates/localDate';
 import {roundAmount} from '../money/precision';
-import {getTrackedRange, type LedgerSlice} from './ledgerSlice';
+import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
 import {calculateAccruals, calculateTotals, combineTotals} from './totals';
 
 export interface MonthOutlook {
@@ -23,7 +23,7 @@ export interface MonthOutlook {
 }
 
 /** ledger.range must include the whole month of ledger.today. */
-export function calculateMonthOutlook(ledger: LedgerSlice): MonthOutlook {
+export function calculateMonthOutlook(ledger: LedgerAggregate): MonthOutlook {
   const monthRange = getMonthRange(getYearMonth(ledger.today));
   const toDate = calculateTotals(ledger, monthRange);
   const {expenseMinor, extraIncomeMinor, entryCount} = toDate;

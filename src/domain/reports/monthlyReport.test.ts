@@ -5,7 +5,7 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {buildAmountFormat} from '../../../test/regions';
 import {getMonthRange} from '../dates/localDate';
 import {createMonthlyReport, describeEarnings} from './monthlyReport';
@@ -31,7 +31,7 @@ const format = buildAmountFormat();
 
 async function readFebruary(ledger: SampleLedger, today = '2027-03-10') {
   return createMonthlyReport(
-    await createLedgerSlice(ledger, getMonthRange('2027-02'), today),
+    await createLedgerAggregate(ledger, getMonthRange('2027-02'), today),
   );
 }
 

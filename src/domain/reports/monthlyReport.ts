@@ -3,7 +3,7 @@ import type {AmountFormat} from '../money/amountFormat';
 import {formatAmount} from '../money/formatAmount';
 import {formatCount} from '../text';
 import {type DaySummary, isDayTracked, summarizeDays} from './daySummary';
-import type {LedgerSlice} from './ledgerSlice';
+import type {LedgerAggregate} from './ledgerAggregate';
 import {calculateExpenseMix, calculateIncomeMix, type MixSlice} from './mix';
 import {type RangeSummary, summarizeRange} from './rangeSummary';
 
@@ -15,7 +15,7 @@ export interface MonthlyReport extends RangeSummary {
 }
 
 /** ledger.range must be one calendar month. */
-export function createMonthlyReport(ledger: LedgerSlice): MonthlyReport {
+export function createMonthlyReport(ledger: LedgerAggregate): MonthlyReport {
   return {
     ...summarizeRange(ledger, ledger.range),
     month: getYearMonth(ledger.range.firstDate),

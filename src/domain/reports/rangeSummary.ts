@@ -1,5 +1,5 @@
 import {countDays, type DateRange} from '../dates/localDate';
-import {getTrackedRange, type LedgerSlice} from './ledgerSlice';
+import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
 import {calculateSavingsRate, calculateTotals, type Totals} from './totals';
 
 /** The headline figures that every report has. */
@@ -13,7 +13,7 @@ export interface RangeSummary extends Totals {
 
 /** range must lie within ledger.range. */
 export function summarizeRange(
-  ledger: LedgerSlice,
+  ledger: LedgerAggregate,
   range: DateRange,
 ): RangeSummary {
   const totals = calculateTotals(ledger, range);

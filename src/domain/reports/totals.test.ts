@@ -4,7 +4,7 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import type {SampleLedger} from '../../../dev/samples/sampleLedger';
-import {createLedgerSlice} from '../../../test/inMemoryDatabase';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
 import {
   type DateRange,
   getDayRange,
@@ -22,7 +22,7 @@ async function readTotals(
   today = '2027-12-31',
 ) {
   return calculateTotals(
-    await createLedgerSlice(ledger, getYearRange(2027), today),
+    await createLedgerAggregate(ledger, getYearRange(2027), today),
     range,
   );
 }

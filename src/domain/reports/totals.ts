@@ -6,8 +6,8 @@ import {sumBy} from '../sumBy';
 import {
   type EntryTotals,
   getTrackedRange,
-  type LedgerSlice,
-} from './ledgerSlice';
+  type LedgerAggregate,
+} from './ledgerAggregate';
 
 /** Amounts computed from periods, each rounded once for the whole range. */
 export interface Accruals {
@@ -25,7 +25,7 @@ export interface Totals extends Accruals, EntryTotals {
 
 /** Counts every day of range, future days too. */
 export function calculateAccruals(
-  ledger: LedgerSlice,
+  ledger: LedgerAggregate,
   range: DateRange,
 ): Accruals {
   const earnedMinor = sumBy(ledger.incomeSources, source =>
@@ -59,7 +59,10 @@ export function combineTotals(
  * Totals range, which must lie within ledger.range. Accruals stop after today,
  * which counts in full. Every entry counts, whatever its date.
  */
-export function calculateTotals(ledger: LedgerSlice, range: DateRange): Totals {
+export function calculateTotals(
+  ledger: LedgerAggregate,
+  range: DateRange,
+): Totals {
   const days = Object.entries(ledger.totalsByDate)
     .filter(([date]) => date >= range.firstDate && date <= range.lastDate)
     .map(([, totals]) => totals);

@@ -17,7 +17,7 @@ import {ScrollBody} from '../../components/ui/ScrollBody';
 import {SwitchRow} from '../../components/ui/SwitchRow';
 import type {BackupFile, BackupIdentity} from '../../domain/backup/backupFile';
 import {AUTO_BACKUP_LIMIT} from '../../domain/backup/rotation';
-import {FEATURE_TIERS, TIER_NAMES} from '../../domain/membership/tiers';
+import {getRequiredTierName} from '../../domain/membership/tiers';
 import {radius, spacing} from '../../styles/layout';
 
 const AUTO_BACKUP_ROW = {
@@ -88,7 +88,7 @@ export function BackupScreen({
           ) : (
             <ListRow
               {...AUTO_BACKUP_ROW}
-              badge={TIER_NAMES[FEATURE_TIERS.autoBackup]}
+              badge={getRequiredTierName('autoBackup')}
               onPress={onUnlockAutoBackup}
             />
           )}

@@ -22,12 +22,12 @@ import {describeDayCounts} from '../../domain/calendar/describeDays';
 import {formatEntryCount} from '../../domain/text';
 import {getYearMonth, type LocalDate} from '../../domain/dates/localDate';
 import {summarizeDays} from '../../domain/reports/daySummary';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {formatCount} from '../../domain/text';
 import {spacing} from '../../styles/layout';
 
 interface CalendarScreenProps {
-  ledger: Loadable<LedgerSlice>;
+  ledger: Loadable<LedgerAggregate>;
   today: LocalDate;
   monthPicker: MonthPickerProps;
   /** Null outside select mode. */

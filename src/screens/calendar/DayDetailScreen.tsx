@@ -8,7 +8,10 @@ import {
   PagedEntryList,
 } from '../../components/entries/PagedEntryList';
 import {Button} from '../../components/ui/Button';
-import {type Loadable, LoadableView} from '../../components/ui/LoadableView';
+import {
+  type Loadable,
+  LoadableFallback,
+} from '../../components/ui/LoadableView';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
@@ -19,7 +22,7 @@ import {formatEntryCount} from '../../domain/text';
 import {formatDate} from '../../domain/dates/formatDate';
 import {getYear, type LocalDate} from '../../domain/dates/localDate';
 import {summarizeDay} from '../../domain/reports/daySummary';
-import type {LedgerSlice} from '../../domain/reports/ledgerSlice';
+import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {spacing} from '../../styles/layout';
 
 /** The longest title that stays on one line on a 375 pt screen. */
@@ -28,7 +31,7 @@ const MAX_TITLE_LENGTH = 21;
 interface DayDetailScreenProps {
   date: LocalDate;
   /** Covers only date. */
-  ledger: Loadable<LedgerSlice>;
+  ledger: Loadable<LedgerAggregate>;
   pagedEntries: PagedEntries;
   onAddEntry(): void;
   onOpenFixedCosts(): void;
@@ -63,7 +66,7 @@ export function DayDetailScreen({
         {...header}
         headerContent={!ledger.isError && <DayBalanceCardSkeleton />}>
         <ScrollBody>
-          <LoadableView loadable={ledger}>{() => null}</LoadableView>
+          <LoadableFallback loadable={ledger} />
         </ScrollBody>
       </Screen>
     );

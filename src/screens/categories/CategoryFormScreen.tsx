@@ -1,10 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {CategoryFields} from '../../components/categories/CategoryFields';
 import {CategoryPreview} from '../../components/categories/CategoryPreview';
-import {
-  FormFooter,
-  type FormSubmission,
-} from '../../components/recurring/FormFooter';
+import {FormFooter, type FormSubmission} from '../../components/ui/FormFooter';
 import {Screen} from '../../components/ui/Screen';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import type {Category} from '../../domain/entries/category';

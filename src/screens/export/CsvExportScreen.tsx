@@ -17,7 +17,7 @@ import {
   type ExportScope,
   getExportFileName,
 } from '../../domain/export/exportPeriod';
-import type {EntryTotals} from '../../domain/reports/ledgerSlice';
+import type {EntryTotals} from '../../domain/reports/ledgerAggregate';
 
 const EMPTY_MESSAGES: Record<ExportScope, string> = {
   all: 'You haven’t added any expenses or extra income yet.',

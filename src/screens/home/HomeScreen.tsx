@@ -3,7 +3,10 @@ import {BalanceCardSkeleton} from '../../components/home/BalanceCardSkeleton';
 import {HomeContent} from '../../components/home/HomeContent';
 import type {HomeActions} from '../../components/home/homeActions';
 import {IconButton} from '../../components/ui/IconButton';
-import {type Loadable, LoadableView} from '../../components/ui/LoadableView';
+import {
+  type Loadable,
+  LoadableFallback,
+} from '../../components/ui/LoadableView';
 import {MaskedAmounts} from '../../components/ui/MaskedAmounts';
 import {Screen} from '../../components/ui/Screen';
 import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
@@ -58,7 +61,7 @@ export function HomeScreen({
         {...header}
         headerContent={!summary.isError && <BalanceCardSkeleton />}>
         <ScrollBody>
-          <LoadableView loadable={summary}>{() => null}</LoadableView>
+          <LoadableFallback loadable={summary} />
         </ScrollBody>
       </Screen>
     );

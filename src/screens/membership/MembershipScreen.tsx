@@ -18,9 +18,9 @@ import {
   ACTIVE_SOURCE_LIMIT,
   type Feature,
   FEATURE_TIERS,
+  getRequiredTierName,
   type PaidTier,
   type Tier,
-  TIER_NAMES,
 } from '../../domain/membership/tiers';
 import {spacing} from '../../styles/layout';
 
@@ -86,7 +86,7 @@ export function MembershipScreen({
         {lockedFeature && (
           <Notice
             icon="lock"
-            message={`${LOCK_REASONS[lockedFeature]} with ${TIER_NAMES[FEATURE_TIERS[lockedFeature]]}.`}
+            message={`${LOCK_REASONS[lockedFeature]} with ${getRequiredTierName(lockedFeature)}.`}
           />
         )}
         {cardTiers.map(cardTier => (

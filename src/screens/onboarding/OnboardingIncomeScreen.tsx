@@ -1,9 +1,6 @@
 import type {ReactElement} from 'react';
 import {WelcomeHeader} from '../../components/onboarding/WelcomeHeader';
-import {
-  FormFooter,
-  type FormSubmission,
-} from '../../components/recurring/FormFooter';
+import {FormFooter, type FormSubmission} from '../../components/ui/FormFooter';
 import {IncomeFields} from '../../components/recurring/IncomeFields';
 import {IncomeRateCard} from '../../components/recurring/IncomeRateCard';
 import {HeaderButton} from '../../components/ui/HeaderButton';

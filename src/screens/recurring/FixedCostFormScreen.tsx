@@ -1,10 +1,7 @@
 import type {ReactElement} from 'react';
 import {AverageRateCard} from '../../components/recurring/AverageRateCard';
 import {CategoryField} from '../../components/recurring/CategoryField';
-import {
-  FormFooter,
-  type FormSubmission,
-} from '../../components/recurring/FormFooter';
+import {FormFooter, type FormSubmission} from '../../components/ui/FormFooter';
 import {StartDateField} from '../../components/recurring/StartDateField';
 import {TermsFields} from '../../components/recurring/TermsFields';
 import {Screen} from '../../components/ui/Screen';

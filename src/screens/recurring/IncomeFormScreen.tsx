@@ -1,8 +1,5 @@
 import type {ReactElement} from 'react';
-import {
-  FormFooter,
-  type FormSubmission,
-} from '../../components/recurring/FormFooter';
+import {FormFooter, type FormSubmission} from '../../components/ui/FormFooter';
 import {IncomeFields} from '../../components/recurring/IncomeFields';
 import {IncomeRateCard} from '../../components/recurring/IncomeRateCard';
 import {Screen} from '../../components/ui/Screen';

@@ -6,7 +6,10 @@ import {
 } from '../../components/entries/PagedEntryList';
 import {CategoryTrendCard} from '../../components/insights/CategoryTrendCard';
 import {LinkButton} from '../../components/ui/LinkButton';
-import {type Loadable, LoadableView} from '../../components/ui/LoadableView';
+import {
+  type Loadable,
+  LoadableFallback,
+} from '../../components/ui/LoadableView';
 import {Screen} from '../../components/ui/Screen';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {SectionHeader} from '../../components/ui/SectionHeader';
@@ -74,7 +77,7 @@ export function CategoryDetailScreen({
         />
       ) : (
         <ScrollBody>
-          <LoadableView loadable={trend}>{() => null}</LoadableView>
+          <LoadableFallback loadable={trend} />
         </ScrollBody>
       )}
     </Screen>

@@ -11,14 +11,11 @@ import {Screen} from '../../components/ui/Screen';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {Text} from '../../components/ui/Text';
 import {APP_VERSION} from '../../data/appVersion';
-import {formatRelativeDate} from '../../domain/dates/formatDate';
-import type {LocalDate} from '../../domain/dates/localDate';
 import {
   type Feature,
-  FEATURE_TIERS,
+  getRequiredTierName,
   hasFeature,
   type Tier,
-  TIER_NAMES,
 } from '../../domain/membership/tiers';
 import {
   isItemActive,
@@ -42,8 +39,7 @@ interface SettingsScreenProps {
   incomeSources: readonly RecurringItem[] | undefined;
   fixedCosts: readonly RecurringItem[] | undefined;
   currencyCode: string;
-  today: LocalDate;
-  lastBackupDate: LocalDate | null;
+  lastBackupText: string;
   hasAutoBackupFailed: boolean;
   appLock: AppLockRowProps;
   theme: ThemePreference;
@@ -59,9 +55,7 @@ function formatActiveCount(items: readonly RecurringItem[]): string {
 
 /** Returns the name of the tier that unlocks feature, or undefined if tier has it. */
 function getTierBadge(tier: Tier, feature: Feature): string | undefined {
-  return hasFeature(tier, feature)
-    ? undefined
-    : TIER_NAMES[FEATURE_TIERS[feature]];
+  return hasFeature(tier, feature) ? undefined : getRequiredTierName(feature);
 }
 
 export function SettingsScreen({
@@ -69,17 +63,13 @@ export function SettingsScreen({
   incomeSources,
   fixedCosts,
   currencyCode,
-  today,
-  lastBackupDate,
+  lastBackupText,
   hasAutoBackupFailed,
   appLock,
   theme,
   onChangeTheme,
   onOpen,
 }: SettingsScreenProps): ReactElement {
-  const lastBackupText = lastBackupDate
-    ? formatRelativeDate(lastBackupDate, today)
-    : 'None yet';
   return (
     <Screen
       title="Settings"

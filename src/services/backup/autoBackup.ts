@@ -1,11 +1,7 @@
 import {assertUploadNotFailed} from '../../domain/backup/assertUploadNotFailed';
 import type {BackupRecord} from '../../domain/backup/backupFile';
 import {selectExpiredFiles} from '../../domain/backup/rotation';
-import {
-  convertToLocalDateTime,
-  getLocalNow,
-  getZonedInstant,
-} from '../../domain/dates/localTime';
+import {getLocalDateTime, getLocalNow} from '../../domain/dates/localTime';
 import type {BackupContext} from './backupContext';
 import {deleteBackup, listBackupFiles} from './backups';
 
@@ -19,9 +15,7 @@ async function findTodayAutoBackup({
   );
   return records.find(
     ({kind, createdAt}) =>
-      kind === 'auto' &&
-      convertToLocalDateTime(getZonedInstant(createdAt, clock)).localDate ===
-        today,
+      kind === 'auto' && getLocalDateTime(createdAt, clock).localDate === today,
   );
 }
 
@@ -29,8 +23,8 @@ async function findTodayAutoBackup({
 export async function isAutoBackupDue(
   context: BackupContext,
 ): Promise<boolean> {
-  const hasAmounts = await context.database.runTransaction(({settings}) =>
-    settings.hasAmounts(),
+  const hasAmounts = await context.database.runTransaction(({amounts}) =>
+    amounts.hasAmounts(),
   );
   return hasAmounts && !(await findTodayAutoBackup(context));
 }
@@ -42,14 +36,18 @@ export async function isAutoBackupDue(
  */
 export async function finalizeAutoBackup(
   context: BackupContext,
-): Promise<void> {
+): Promise<'done' | 'offline'> {
   const record = await findTodayAutoBackup(context);
-  if (!record || !(await context.services.connectivity.isOnline())) {
-    return;
+  if (!record) {
+    return 'done';
+  }
+  if (!(await context.services.connectivity.isOnline())) {
+    return 'offline';
   }
   const files = await listBackupFiles(context);
   for (const {fileName} of selectExpiredFiles(files, record)) {
     await deleteBackup(context, fileName);
   }
   assertUploadNotFailed(files, record);
+  return 'done';
 }

@@ -47,7 +47,7 @@ async function restoreNewestBackup(device: BackupDevice) {
 async function prepareUndo(device: BackupDevice) {
   return prepareRestore(
     device,
-    await device.repositories.backupRecords.findUndoCopy(),
+    (await device.repositories.backupRecords.listUndoCopies())[0],
   );
 }
 
@@ -151,7 +151,7 @@ describe('restore', () => {
     expect(settings.installationId).toBe('newphone01');
   });
 
-  it('keeps one undo copy after two restores', async () => {
+  it('keeps an undo copy for each of two restores', async () => {
     const device = await createBackupDevice({ledger});
     await seedBackup(device);
     await runToCompletion(restoreNewestBackup(device));
@@ -161,7 +161,7 @@ describe('restore', () => {
 
     expect(
       await listStoredBackups(device.services.localBackupStorage),
-    ).toHaveLength(1);
+    ).toHaveLength(2);
   });
 
   it.each(FAILURE_MODES)(

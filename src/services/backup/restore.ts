@@ -57,9 +57,15 @@ async function saveUndoCopy(
   onProgress: ProgressListener,
 ): Promise<void> {
   const {installationId} = await repositories.settings.getSettings();
+  const [previousCopy] = await repositories.backupRecords.listUndoCopies();
+  // Copies are ordered by createdAt, which must rise even if the clock is set back.
+  const createdAt = Math.max(
+    clock.getNowMs(),
+    (previousCopy?.createdAt ?? 0) + 1,
+  );
   const record = await writeBackupFile(
     localBackupStorage,
-    createBackupIdentity('undo', installationId, clock.getNowMs()),
+    createBackupIdentity('undo', installationId, createdAt),
     await readLedger(repositories),
     onProgress,
   );
@@ -68,8 +74,8 @@ async function saveUndoCopy(
 
 /**
  * Replaces the ledger and returns the new settings. The undo copy is made inside
- * the transaction, so no write can fall between the copy and the replacement,
- * and the previous copy stays current unless this restore commits.
+ * the transaction, so no write can fall between the copy and the replacement.
+ * Earlier copies stay, so each of several restores can be undone in turn.
  */
 export function applyRestore(
   {database, services}: BackupContext,
@@ -78,13 +84,11 @@ export function applyRestore(
 ): Promise<Settings> {
   return database.runTransaction(async repositories => {
     const {backupRecords, settings} = repositories;
-    const previousCopy = await backupRecords.findUndoCopy();
-    if (previousCopy) {
-      await backupRecords.deleteByFileName(previousCopy.fileName);
-    }
     // During onboarding there is no earlier ledger to return to.
     const {isOnboarded} = await settings.getSettings();
-    if (isOnboarded && source.kind !== 'undo') {
+    if (source.kind === 'undo') {
+      await backupRecords.deleteByFileName(source.fileName);
+    } else if (isOnboarded) {
       await saveUndoCopy(
         services,
         repositories,
@@ -103,16 +107,16 @@ export function applyRestore(
   });
 }
 
-/** Deletes every local file except the current undo copy. */
+/** Deletes every local file that has no record. */
 export function deleteStaleUndoCopies({
   database,
   services: {localBackupStorage},
 }: BackupContext): Promise<void> {
   // The transaction excludes a restore, whose new copy has no record yet.
   return database.runTransaction(async ({backupRecords}) => {
-    const undoCopy = await backupRecords.findUndoCopy();
+    const undoCopies = await backupRecords.listUndoCopies();
     for (const {fileName} of await localBackupStorage.listFiles()) {
-      if (fileName !== undoCopy?.fileName) {
+      if (!undoCopies.some(copy => copy.fileName === fileName)) {
         await localBackupStorage.deleteFile(fileName);
       }
     }

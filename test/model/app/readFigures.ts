@@ -7,7 +7,7 @@ import type {Totals} from '../../../src/domain/reports/totals';
 import {ledgerApi} from '../../../src/store/ledgerApi';
 import type {HeadlessApp} from './headlessApp';
 
-const {getHomeSummary, getLedgerSlice} = ledgerApi.endpoints;
+const {getHomeSummary, getLedgerAggregate} = ledgerApi.endpoints;
 
 /** Results stay cached, so a missing invalidation shows as a stale figure. */
 export async function readFigures(
@@ -20,7 +20,7 @@ export async function readFigures(
     .dispatch(getHomeSummary.initiate(today, {subscribe: false}))
     .unwrap();
   const monthLedger = await store
-    .dispatch(getLedgerSlice.initiate({range, today}, {subscribe: false}))
+    .dispatch(getLedgerAggregate.initiate({range, today}, {subscribe: false}))
     .unwrap();
   const {msOfDay} = getLocalNow(services.clock);
 

@@ -6,11 +6,9 @@ import {
   parseIncomeTerms,
 } from '../../../src/domain/recurring/incomeForm';
 import type {IncomeSource} from '../../../src/domain/recurring/incomeSource';
+import {applyPeriodEdit} from '../../../src/domain/recurring/periodEdit';
 import {hasDaysBefore} from '../../../src/domain/recurring/periods';
-import {
-  applyPeriodEdit,
-  parseCycleTerms,
-} from '../../../src/domain/recurring/recurringForm';
+import {parseCycleTerms} from '../../../src/domain/recurring/recurringForm';
 import type {ItemKind, ReferenceTerms} from '../reference/item';
 import {
   formatTypedAmount,
@@ -84,8 +82,12 @@ export async function submitItemForm(
     deletedAt: null,
     periods: applyPeriodEdit(
       periods,
-      {terms, startDate},
-      isDateAsked ? effectiveDate : startDate,
+      {
+        terms,
+        startDate,
+        effectiveDate: isDateAsked ? effectiveDate : startDate,
+      },
+      today,
     ),
   };
   await saveItem(app, kind, savedItem);

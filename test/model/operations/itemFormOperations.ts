@@ -4,8 +4,8 @@ import {DATES, readClock} from '../reference/calendar';
 import {
   changeTerms,
   createItem,
+  findChangedTerms,
   findFirstCountedIndex,
-  getLastDay,
   moveStart,
   type ReferenceTerms,
 } from '../reference/item';
@@ -121,16 +121,17 @@ export const ITEM_FORM_OPERATIONS = [
         ...(effectiveOffset !== null && {effectiveDate: DATES[effectiveIndex]}),
       });
 
-      const latestTerms = getLastDay(item).terms;
-      const terms = {...latestTerms, ...changes};
+      const shownTerms = item.days[Math.max(todayIndex, item.startIndex)].terms;
+      const changedTerms = findChangedTerms(shownTerms, {
+        ...shownTerms,
+        ...changes,
+      });
       const hasPastDays =
         startIndex < todayIndex && findFirstCountedIndex(item) < todayIndex;
       const movedItem = moveStart(item, startIndex);
       replaceItem(
         model,
-        JSON.stringify(terms) === JSON.stringify(latestTerms)
-          ? movedItem
-          : changeTerms(movedItem, terms, hasPastDays ? effectiveIndex : 0),
+        changeTerms(movedItem, changedTerms, hasPastDays ? effectiveIndex : 0),
       );
     },
   }),

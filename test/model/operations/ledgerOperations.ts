@@ -1,4 +1,3 @@
-import assert from 'node:assert';
 import fc from 'fast-check';
 import {settingsApi} from '../../../src/store/settingsApi';
 import {
@@ -42,7 +41,7 @@ export const LEDGER_OPERATIONS = [
       const {createdAt, ledger} = selectTarget(model.backups, targetIndex);
       await restoreListedBackup(app, createdAt);
 
-      model.ledgerBeforeRestore = model.ledger;
+      model.ledgersBeforeRestores.push(model.ledger);
       model.ledger = ledger;
       model.entriesBeforeChange = null;
     },
@@ -51,13 +50,11 @@ export const LEDGER_OPERATIONS = [
   defineOperation({
     name: 'undoRestore',
     weight: 1,
-    isApplicable: model => model.ledgerBeforeRestore !== null,
+    isApplicable: model => model.ledgersBeforeRestores.length > 0,
     async run(model, app) {
       await undoRestore(app);
 
-      assert(model.ledgerBeforeRestore);
-      model.ledger = model.ledgerBeforeRestore;
-      model.ledgerBeforeRestore = null;
+      model.ledger = model.ledgersBeforeRestores.pop();
       model.entriesBeforeChange = null;
     },
   }),

@@ -45,13 +45,27 @@ export function findFirstCountedIndex({days}: Pick<ReferenceItem, 'days'>) {
   return index === -1 ? Infinity : index;
 }
 
+/** An amount and its cycle change together. */
+export function findChangedTerms(
+  previous: ReferenceTerms,
+  {amountMills, cycle, workHours, workDays}: ReferenceTerms,
+) {
+  const isPayChanged =
+    amountMills !== previous.amountMills || cycle !== previous.cycle;
+  return {
+    ...(isPayChanged && {amountMills, cycle}),
+    ...(String(workHours) !== String(previous.workHours) && {workHours}),
+    ...(String(workDays) !== String(previous.workDays) && {workDays}),
+  };
+}
+
 export function changeTerms(
   item: ReferenceItem,
-  terms: ReferenceTerms,
+  changes: Partial<ReferenceTerms>,
   effectiveIndex: number,
 ): ReferenceItem {
   const days = item.days.map((day, index) =>
-    index >= effectiveIndex ? {...day, terms} : day,
+    index >= effectiveIndex ? {...day, terms: {...day.terms, ...changes}} : day,
   );
   return {...item, days};
 }

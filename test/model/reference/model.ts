@@ -27,8 +27,8 @@ export interface Model {
   backups: {createdAt: number; ledger: ReferenceLedger}[];
   /** Null when Undo is not offered. */
   entriesBeforeChange: ReferenceLedger['entries'] | null;
-  /** Null when "Undo restore" is not offered. */
-  ledgerBeforeRestore: ReferenceLedger | null;
+  /** "Undo restore" returns to the last one. */
+  ledgersBeforeRestores: ReferenceLedger[];
 }
 
 export function createModel(clock: ReferenceClock): Model {
@@ -37,7 +37,7 @@ export function createModel(clock: ReferenceClock): Model {
     ledger: {currencyCode: 'USD', entries: [], items: []},
     backups: [],
     entriesBeforeChange: null,
-    ledgerBeforeRestore: null,
+    ledgersBeforeRestores: [],
   };
 }
 

@@ -1,6 +1,6 @@
-import {normalizeText} from './normalizeText';
+import {normalizeReceiptText} from './normalizeReceiptText';
 
-describe('normalizeText', () => {
+describe('normalizeReceiptText', () => {
   it.each([
     ['６８．５０', '68.50'],
     ['68. 50 EUR', '68.50 EUR'],
@@ -8,13 +8,13 @@ describe('normalizeText', () => {
     ['l2.50', '12.50'],
     ['S12.50', '$12.50'],
   ])('converts "%s" to "%s"', (text, expectedText) => {
-    expect(normalizeText(text)).toBe(expectedText);
+    expect(normalizeReceiptText(text)).toBe(expectedText);
   });
 
   it.each(['4.50S', 'BIO.OIL', 'Units 38, 39 Main Street'])(
     'leaves "%s" unchanged',
     text => {
-      expect(normalizeText(text)).toBe(text);
+      expect(normalizeReceiptText(text)).toBe(text);
     },
   );
 });

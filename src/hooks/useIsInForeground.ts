@@ -6,7 +6,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function useAppState(): typeof AppState.currentState {
+function useAppState(): typeof AppState.currentState {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
 }
 

@@ -1,4 +1,6 @@
-const MAX_AMOUNT_MINOR = 999_999_999_999;
+import {MAX_AMOUNT_DIGITS} from '../money/parseAmount';
+
+const MAX_AMOUNT_MINOR = 10 ** MAX_AMOUNT_DIGITS - 1;
 /** Characters inspected on each side of a number. */
 const CONTEXT_LENGTH = 6;
 
@@ -18,7 +20,7 @@ const IDENTIFIER = /^(?:\d{9,}$|0\d\d)/;
 const IDENTIFIER_PREFIX = /(?:[*xX•#]{2}[ -]?|\d{3} |\d, )$/;
 const IDENTIFIER_SUFFIX = /^,? \d{4}/;
 
-export interface ParsedAmount {
+export interface ReceiptNumber {
   /** Unsigned, because receipts print discounts and change with either sign. */
   amountMinor: number;
   /** True when the notation marks the number as money, unlike a count or a code. */
@@ -34,11 +36,11 @@ interface NumberParts {
 }
 
 /** Returns the numbers in text that may be amounts, from left to right. */
-export function parseAmounts(
+export function findReceiptNumbers(
   text: string,
   minorDigits: number,
-): ParsedAmount[] {
-  const amounts: ParsedAmount[] = [];
+): ReceiptNumber[] {
+  const amounts: ReceiptNumber[] = [];
   for (const match of text.matchAll(NUMBER)) {
     const startIndex = match.index;
     const endIndex = startIndex + match[0].length;

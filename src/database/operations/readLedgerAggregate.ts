@@ -2,16 +2,16 @@ import type {DateRange, LocalDate} from '../../domain/dates/localDate';
 import {getCurrency} from '../../domain/money/currencies';
 import {
   findTrackingStartDate,
-  type LedgerSlice,
-} from '../../domain/reports/ledgerSlice';
+  type LedgerAggregate,
+} from '../../domain/reports/ledgerAggregate';
 import type {Repositories} from '../repositories';
 
 type RangeTotals = Pick<
-  LedgerSlice,
+  LedgerAggregate,
   'range' | 'totalsByDate' | 'totalsByCategoryId'
 >;
 
-/** Reads the part of a LedgerSlice that depends on its range. */
+/** Reads the part of a LedgerAggregate that depends on its range. */
 export async function readRangeTotals(
   {entryTotals}: Repositories,
   range: DateRange,
@@ -23,11 +23,11 @@ export async function readRangeTotals(
   };
 }
 
-export async function readLedgerSlice(
+export async function readLedgerAggregate(
   repositories: Repositories,
   range: DateRange,
   today: LocalDate,
-): Promise<LedgerSlice> {
+): Promise<LedgerAggregate> {
   const {currencyCode, storedMinorDigits} =
     await repositories.settings.getSettings();
   const incomeSources = await repositories.incomeSources.listAll();

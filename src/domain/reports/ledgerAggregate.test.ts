@@ -1,5 +1,5 @@
 import {buildIncomeSource} from '../../../dev/samples/builders';
-import {findTrackingStartDate} from './ledgerSlice';
+import {findTrackingStartDate} from './ledgerAggregate';
 
 describe('findTrackingStartDate', () => {
   it('ignores a source that was paused on its first day', () => {

@@ -1,6 +1,6 @@
-import {parseAmounts} from './parseAmounts';
+import {findReceiptNumbers} from './findReceiptNumbers';
 
-describe('parseAmounts', () => {
+describe('findReceiptNumbers', () => {
   it.each([
     ['19.99', 2, 1999],
     ['19,99', 2, 1999],
@@ -24,7 +24,9 @@ describe('parseAmounts', () => {
   ])(
     'parses "%s" with %i minor digits as %i',
     (text, minorDigits, amountMinor) => {
-      expect(parseAmounts(text, minorDigits)).toMatchObject([{amountMinor}]);
+      expect(findReceiptNumbers(text, minorDigits)).toMatchObject([
+        {amountMinor},
+      ]);
     },
   );
 
@@ -39,7 +41,7 @@ describe('parseAmounts', () => {
     ['a barcode', '4006381333931'],
     ['an amount of 13 digits', '10,000,000,000.00'],
   ])('ignores %s', (_description, text) => {
-    expect(parseAmounts(text, 2)).toEqual([]);
+    expect(findReceiptNumbers(text, 2)).toEqual([]);
   });
 
   it.each([
@@ -52,7 +54,7 @@ describe('parseAmounts', () => {
   ])(
     'marks "%s" with %i minor digits as isPrice %s',
     (text, minorDigits, isPrice) => {
-      expect(parseAmounts(text, minorDigits)).toMatchObject([{isPrice}]);
+      expect(findReceiptNumbers(text, minorDigits)).toMatchObject([{isPrice}]);
     },
   );
 });

@@ -23,7 +23,7 @@ export interface CategoryTotal {
 }
 
 /** The input of every report: one range of the ledger, with entries aggregated. */
-export interface LedgerSlice {
+export interface LedgerAggregate {
   range: DateRange;
   today: LocalDate;
   /** The first day of the whole ledger, or null when the ledger is empty. */
@@ -52,7 +52,7 @@ export function findTrackingStartDate(
 
 /** Returns the days of range from the start of tracking through today. */
 export function getTrackedRange(
-  ledger: LedgerSlice,
+  ledger: LedgerAggregate,
   range: DateRange,
 ): DateRange {
   return {

@@ -14,7 +14,7 @@ const DIGIT_BY_LETTER: Record<string, string> = {
 };
 
 /** Converts full-width characters to ASCII and repairs misread numbers. */
-export function normalizeText(text: string): string {
+export function normalizeReceiptText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\s+/g, ' ')

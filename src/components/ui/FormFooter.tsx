@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useFormState} from 'react-hook-form';
-import {Button} from '../ui/Button';
-import {Notice, SAVE_FAILURE_MESSAGE} from '../ui/Notice';
-import {Text} from '../ui/Text';
+import {Button} from './Button';
+import {Notice, SAVE_FAILURE_MESSAGE} from './Notice';
+import {Text} from './Text';
 
 export interface FormSubmission {
   hasFailed: boolean;
