@@ -31,7 +31,8 @@ interface ScreenState {
 }
 
 async function findSeriousViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  // Legacy mode skips a second page, which only cross-origin frames need.
+  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>

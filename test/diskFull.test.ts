@@ -26,6 +26,8 @@ describe('a full disk', () => {
     [['Review fixed costs', 'Delete Rent'], 'Delete', ledger],
     [['Review fixed costs', 'Delete Gym'], 'Delete', ledger],
     [['Food, −$10.00'], 'Delete entry', ledger],
+    [['Food, −$10.00'], 'Save', ledger],
+    [[], 'Hide amounts', ledger],
     [[], 'Continue with USD', null],
     [['Continue with USD'], 'Skip', null],
   ])(

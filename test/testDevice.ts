@@ -60,7 +60,7 @@ export async function createTestDevice({
   };
   const services = {
     openSqlConnection: () => openFaultyConnection(connection, faults),
-    preferenceStorage: createMemoryPreferenceStorage(),
+    preferenceStorage: createMemoryPreferenceStorage(faults),
     clock,
     region: {getRegionSettings: () => region},
     haptics: {playHaptic: jest.fn()},

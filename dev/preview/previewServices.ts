@@ -26,7 +26,7 @@ export async function createPreviewServices(
   return {
     openSqlConnection: () => openFaultyConnection(connection, faults),
     preferenceStorage: scenario
-      ? createMemoryPreferenceStorage()
+      ? createMemoryPreferenceStorage(faults)
       : browserPreferenceStorage,
     clock,
     region: browserRegion,
