@@ -27,14 +27,15 @@ describe.each(['Calendar', 'Report'])('the %s tab', tabName => {
   it('is not read again while hidden', async () => {
     const device = await renderApp({ledger});
     await openTab(tabName);
+    await pressButton('Previous month');
     await openTab('Home');
     const listRanges = spyOnAggregates(device);
 
     await addExpense('Food', '5');
 
     expect(listRanges()).toEqual([
-      '2026-12-22 to 2027-01-31',
       '2027-01-21 to 2027-01-21',
+      '2027-01-01 to 2027-01-31',
     ]);
   });
 });

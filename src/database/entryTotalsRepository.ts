@@ -12,6 +12,8 @@ export interface EntryTotalsRepository {
   sumMatching(filter: EntryFilter): Promise<EntryTotals>;
   sumByDate(filter: EntryFilter): Promise<Record<LocalDate, EntryTotals>>;
   sumByCategory(filter: EntryFilter): Promise<Record<string, CategoryTotal>>;
+  /** Counts the latest entryCount entries by category. */
+  countLatestByCategory(entryCount: number): Promise<Record<string, number>>;
   /** Returns null when there are no entries. */
   findFirstDate(): Promise<LocalDate | null>;
 }
@@ -60,6 +62,19 @@ export function createEntryTotalsRepository(
       return Object.fromEntries(
         rows.map(({categoryId, ...total}) => [categoryId, total]),
       );
+    },
+
+    async countLatestByCategory(entryCount) {
+      const rows = await connection.execute<{
+        categoryId: string;
+        count: number;
+      }>(
+        `SELECT categoryId, COUNT(*) AS count FROM (
+           SELECT categoryId FROM entries ORDER BY localDate DESC, occurredAt DESC LIMIT ?
+         ) GROUP BY categoryId`,
+        [entryCount],
+      );
+      return Object.fromEntries(rows.map(row => [row.categoryId, row.count]));
     },
 
     async findFirstDate() {

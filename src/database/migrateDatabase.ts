@@ -13,9 +13,9 @@ const MIGRATIONS = [createLedger, addFixedCostsAndWorkDays, addNormalizedNotes];
 export async function readSchemaVersion(
   connection: SqlConnection,
 ): Promise<number> {
-  const {schemaVersion} = await selectRow<{schemaVersion: number}>(
+  const {user_version: schemaVersion} = await selectRow<{user_version: number}>(
     connection,
-    'SELECT user_version AS schemaVersion FROM pragma_user_version',
+    'PRAGMA user_version',
   );
   if (schemaVersion > MIGRATIONS.length) {
     throw new AppError(

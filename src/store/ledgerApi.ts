@@ -1,17 +1,7 @@
-import {
-  readLedgerAggregate,
-  readRangeTotals,
-} from '../database/operations/readLedgerAggregate';
-import {
-  type DateRange,
-  getDayRange,
-  type LocalDate,
-} from '../domain/dates/localDate';
-import {
-  getHomeRange,
-  type HomeSummary,
-  summarizeHome,
-} from '../domain/reports/homeSummary';
+import {readHomeSummary} from '../database/operations/readHomeSummary';
+import {readLedgerAggregate} from '../database/operations/readLedgerAggregate';
+import type {DateRange, LocalDate} from '../domain/dates/localDate';
+import type {HomeSummary} from '../domain/reports/homeSummary';
 import type {LedgerAggregate} from '../domain/reports/ledgerAggregate';
 import {databaseApi, LEDGER_TAGS} from './databaseApi';
 import {createTransactionFn} from './queryFn';
@@ -29,23 +19,7 @@ export const ledgerApi = databaseApi.injectEndpoints({
     }),
 
     getHomeSummary: build.query<HomeSummary, LocalDate>({
-      queryFn: createTransactionFn(async (repositories, today) => {
-        const todayRange = getDayRange(today);
-        const recentLedger = await readLedgerAggregate(
-          repositories,
-          getHomeRange(today),
-          today,
-        );
-        const todayTotals = await readRangeTotals(repositories, todayRange);
-        const entries = await repositories.entries.listMatching({
-          range: todayRange,
-        });
-        return summarizeHome(
-          recentLedger,
-          {...recentLedger, ...todayTotals},
-          entries,
-        );
-      }),
+      queryFn: createTransactionFn(readHomeSummary),
       providesTags: LEDGER_TAGS,
     }),
   }),

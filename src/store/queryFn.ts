@@ -22,7 +22,8 @@ export function createQueryFn<Arg, Result>(
         arg,
       );
       // RTK Query does not accept undefined, the result of a void task.
-      return {data: (result ?? null) as Result};
+      // Freezing stops Immer from walking every row of the result.
+      return {data: Object.freeze(result ?? null) as Result};
     } catch (error) {
       return {error: miniSerializeError(error)};
     }

@@ -6,23 +6,6 @@ import {
 } from '../../domain/reports/ledgerAggregate';
 import type {Repositories} from '../repositories';
 
-type RangeTotals = Pick<
-  LedgerAggregate,
-  'range' | 'totalsByDate' | 'totalsByCategoryId'
->;
-
-/** Reads the part of a LedgerAggregate that depends on its range. */
-export async function readRangeTotals(
-  {entryTotals}: Repositories,
-  range: DateRange,
-): Promise<RangeTotals> {
-  return {
-    range,
-    totalsByDate: await entryTotals.sumByDate({range}),
-    totalsByCategoryId: await entryTotals.sumByCategory({range}),
-  };
-}
-
 export async function readLedgerAggregate(
   repositories: Repositories,
   range: DateRange,
@@ -33,7 +16,7 @@ export async function readLedgerAggregate(
   const incomeSources = await repositories.incomeSources.listAll();
   const fixedCosts = await repositories.fixedCosts.listAll();
   return {
-    ...(await readRangeTotals(repositories, range)),
+    range,
     today,
     trackingStartDate: findTrackingStartDate(
       [...incomeSources, ...fixedCosts],
@@ -46,5 +29,7 @@ export async function readLedgerAggregate(
     categories: await repositories.categories.listAll(),
     incomeSources,
     fixedCosts,
+    totalsByDate: await repositories.entryTotals.sumByDate({range}),
+    totalsByCategoryId: await repositories.entryTotals.sumByCategory({range}),
   };
 }

@@ -84,7 +84,10 @@ export function getDayOfMonth(date: LocalDate): number {
 }
 
 export function addMonths(month: YearMonth, monthCount: number): YearMonth {
-  return moment.utc(month).add(monthCount, 'months').format('YYYY-MM');
+  return moment
+    .utc(Date.parse(month))
+    .add(monthCount, 'months')
+    .format('YYYY-MM');
 }
 
 export function listMonths(year: number): YearMonth[] {
@@ -98,7 +101,7 @@ export function getDayRange(date: LocalDate): DateRange {
 }
 
 export function getMonthRange(month: YearMonth): DateRange {
-  const dayCount = moment.utc(month).daysInMonth();
+  const dayCount = moment.utc(Date.parse(month)).daysInMonth();
   return {firstDate: `${month}-01`, lastDate: `${month}-${dayCount}`};
 }
 

@@ -6,6 +6,7 @@ import {createLiveDay, type LiveDay} from '../balance/liveBalance';
 import {
   addDays,
   type DateRange,
+  getEarlierDate,
   getMonthRange,
   getYearMonth,
   type LocalDate,
@@ -19,7 +20,8 @@ import {calculateMonthOutlook, type MonthOutlook} from './monthOutlook';
 import {calculateTotals} from './totals';
 
 const TREND_DAY_COUNT = 7;
-const RECENT_DAY_COUNT = 31;
+/** The most used categories are ranked over this many of the latest entries. */
+export const RANKED_ENTRY_COUNT = 100;
 const FREQUENT_CATEGORY_COUNT = 5;
 
 export interface HomeSummary {
@@ -35,40 +37,52 @@ export interface HomeSummary {
   outlook: MonthOutlook;
 }
 
-/** Covers the trend, the whole month and the days that rank the categories. */
+interface HomeInput extends Pick<HomeSummary, 'todayLedger' | 'entries'> {
+  /** Covers getHomeRange(today). */
+  totalsByDate: LedgerAggregate['totalsByDate'];
+  entryCountsByCategoryId: Record<string, number>;
+}
+
+function getTrendRange(today: LocalDate): DateRange {
+  return {firstDate: addDays(today, 1 - TREND_DAY_COUNT), lastDate: today};
+}
+
+/** Covers the trend and the whole month. */
 export function getHomeRange(today: LocalDate): DateRange {
+  const {firstDate, lastDate} = getMonthRange(getYearMonth(today));
   return {
-    firstDate: addDays(today, 1 - RECENT_DAY_COUNT),
-    lastDate: getMonthRange(getYearMonth(today)).lastDate,
+    firstDate: getEarlierDate(firstDate, getTrendRange(today).firstDate),
+    lastDate,
   };
 }
 
 /** Equally used categories stay in the user's order. */
-function listFrequentCategories(ledger: LedgerAggregate): Category[] {
+function listFrequentCategories({
+  todayLedger,
+  entryCountsByCategoryId,
+}: HomeInput): Category[] {
   const countEntries = (category: Category): number =>
-    ledger.totalsByCategoryId[category.id]?.entryCount ?? 0;
-  return listSelectableCategories(ledger.categories, 'expense')
+    entryCountsByCategoryId[category.id] ?? 0;
+  return listSelectableCategories(todayLedger.categories, 'expense')
     .sort((first, second) => countEntries(second) - countEntries(first))
     .slice(0, FREQUENT_CATEGORY_COUNT);
 }
 
-/** recentLedger covers getHomeRange(today), and todayLedger only today. */
-export function summarizeHome(
-  recentLedger: LedgerAggregate,
-  todayLedger: LedgerAggregate,
-  entries: Entry[],
-): HomeSummary {
+export function summarizeHome(input: HomeInput): HomeSummary {
+  const {todayLedger, entries, totalsByDate} = input;
   const {today} = todayLedger;
-  const trendRange = {
-    firstDate: addDays(today, 1 - TREND_DAY_COUNT),
-    lastDate: today,
+  const recentLedger = {
+    ...todayLedger,
+    range: getHomeRange(today),
+    totalsByDate,
   };
+  const trendRange = getTrendRange(today);
   return {
     todayLedger,
     liveDay: createLiveDay(todayLedger),
     entries,
     fixedCostMinor: summarizeDay(todayLedger, today).fixedCostMinor,
-    frequentCategories: listFrequentCategories(recentLedger),
+    frequentCategories: listFrequentCategories(input),
     trendDays: summarizeDays(recentLedger, trendRange),
     trendBalanceMinor: calculateTotals(recentLedger, trendRange).balanceMinor,
     outlook: calculateMonthOutlook(recentLedger),
