@@ -187,3 +187,14 @@ describe('a pending Undo, which holds amounts at the old scale', () => {
     expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
   });
 });
+
+describe('a currency with fewer decimals than the stored amounts', () => {
+  it('shows a balance of 100 earned minus 13 spent', async () => {
+    await renderApp({ledger: {entries, incomeSources: [buildIncomeSource()]}});
+
+    await changeCurrencies(['JPY']);
+    await openTab('Home');
+
+    expect(getBalanceText()).toBe('+¥87');
+  });
+});

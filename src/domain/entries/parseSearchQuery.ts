@@ -26,9 +26,8 @@ function parseAmountCondition(
     return null;
   }
   const unitMinor = getDisplayUnitMinor(format);
-  const spanMinor = text.includes(format.decimalSeparator)
-    ? unitMinor
-    : 10 ** format.storedMinorDigits;
+  const hasDecimals = /\d/.test(text.split(format.decimalSeparator)[1] ?? '');
+  const spanMinor = hasDecimals ? unitMinor : 10 ** format.storedMinorDigits;
   // After a change to a currency with fewer decimals, the display is rounded.
   const minimumMinor = amountMinor - Math.floor(unitMinor / 2);
   return {minimumMinor, maximumMinor: minimumMinor + spanMinor - 1, type};

@@ -4,7 +4,7 @@ import {
   listDates,
   type LocalDate,
 } from '../dates/localDate';
-import {type AmountSign, getAmountSign, roundAmount} from '../money/precision';
+import {type AmountSign, getAmountSign} from '../money/precision';
 import {
   type EntryTotals,
   getTrackedRange,
@@ -67,17 +67,18 @@ export function summarizeDay(
   const totals = combineTotals(
     calculateAccruals(ledger, getTrackedRange(ledger, getDayRange(date))),
     ledger.totalsByDate[date] ?? NO_ENTRIES,
+    ledger.precision,
   );
   const status = getDayStatus(ledger, date);
-  const displayedMinor = roundAmount(totals.balanceMinor, ledger.precision);
-  const isShaded = isDayTracked({status}) && displayedMinor !== 0;
+  const {balanceMinor} = totals;
+  const isShaded = isDayTracked({status}) && balanceMinor !== 0;
   return {
     ...totals,
     date,
     status,
-    sign: getAmountSign(displayedMinor, ledger.precision),
+    sign: getAmountSign(balanceMinor, ledger.precision),
     shadeLevel: isShaded
-      ? getShadeLevel(displayedMinor, totals.earnedMinor)
+      ? getShadeLevel(balanceMinor, totals.earnedMinor)
       : null,
   };
 }

@@ -26,17 +26,17 @@ export interface MonthOutlook {
 export function calculateMonthOutlook(ledger: LedgerAggregate): MonthOutlook {
   const monthRange = getMonthRange(getYearMonth(ledger.today));
   const toDate = calculateTotals(ledger, monthRange);
-  const {expenseMinor, extraIncomeMinor, entryCount} = toDate;
-  const wholeMonth = combineTotals(calculateAccruals(ledger, monthRange), {
-    expenseMinor,
-    extraIncomeMinor,
-    entryCount,
-  });
+  const wholeMonth = combineTotals(
+    calculateAccruals(ledger, monthRange),
+    toDate,
+    ledger.precision,
+  );
 
   const monthDayCount = countDays(monthRange);
   const elapsedDayCount = getDayOfMonth(ledger.today);
   const trackedDayCount = countDays(getTrackedRange(ledger, monthRange));
-  const averageDailyExpenseMinor = expenseMinor / Math.max(1, trackedDayCount);
+  const averageDailyExpenseMinor =
+    toDate.expenseMinor / Math.max(1, trackedDayCount);
   const remainingExpenseMinor =
     averageDailyExpenseMinor * (monthDayCount - elapsedDayCount);
 

@@ -1,5 +1,5 @@
 import type {DateRange} from '../dates/localDate';
-import {roundAmount} from '../money/precision';
+import {type AmountPrecision, roundAmount} from '../money/precision';
 import {calculateFixedCostShare} from '../recurring/fixedCost';
 import {calculateSourceEarnings} from '../recurring/incomeSource';
 import {sumBy} from '../sumBy';
@@ -40,15 +40,24 @@ export function calculateAccruals(
   };
 }
 
+/**
+ * Entries can have more decimals than the currency displays. Their totals are
+ * rounded too, so that the balance equals its displayed parts.
+ */
 export function combineTotals(
   accruals: Accruals,
   entries: EntryTotals,
+  precision: AmountPrecision,
 ): Totals {
-  const incomeMinor = accruals.earnedMinor + entries.extraIncomeMinor;
-  const spentMinor = accruals.fixedCostMinor + entries.expenseMinor;
+  const extraIncomeMinor = roundAmount(entries.extraIncomeMinor, precision);
+  const expenseMinor = roundAmount(entries.expenseMinor, precision);
+  const incomeMinor = accruals.earnedMinor + extraIncomeMinor;
+  const spentMinor = accruals.fixedCostMinor + expenseMinor;
   return {
     ...accruals,
-    ...entries,
+    extraIncomeMinor,
+    expenseMinor,
+    entryCount: entries.entryCount,
     incomeMinor,
     spentMinor,
     balanceMinor: incomeMinor - spentMinor,
@@ -73,6 +82,7 @@ export function calculateTotals(
       extraIncomeMinor: sumBy(days, day => day.extraIncomeMinor),
       entryCount: sumBy(days, day => day.entryCount),
     },
+    ledger.precision,
   );
 }
 

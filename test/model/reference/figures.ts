@@ -1,7 +1,12 @@
 import {sumAccruals, sumEarningsUntil} from './accruals';
 import {DATES, listDayIndexes, readClock} from './calendar';
 import {findFirstCountedIndex} from './item';
-import type {Model, ReferenceEntry, ReferenceLedger} from './model';
+import {
+  type Model,
+  type ReferenceEntry,
+  type ReferenceLedger,
+  UNIT_MILLS,
+} from './model';
 
 function sumEntries(entries: ReferenceEntry[]): number {
   return entries.reduce((sum, entry) => sum + entry.amountMills, 0);
@@ -18,8 +23,14 @@ function calculateTotals(
   );
   const earnedMills = sumAccruals(ledger, 'incomeSource', elapsedIndexes);
   const fixedCostMills = sumAccruals(ledger, 'fixedCost', elapsedIndexes);
-  const expenseMills = sumEntries(entries.filter(entry => entry.isExpense));
-  const extraIncomeMills = sumEntries(entries) - expenseMills;
+  const unitMills = UNIT_MILLS[ledger.currencyCode];
+  const sumRounded = (isExpense: boolean) =>
+    Math.round(
+      sumEntries(entries.filter(entry => entry.isExpense === isExpense)) /
+        unitMills,
+    ) * unitMills;
+  const expenseMills = sumRounded(true);
+  const extraIncomeMills = sumRounded(false);
   return {
     earnedMills,
     fixedCostMills,
