@@ -6,10 +6,20 @@ import {openApp} from './preview';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../build/screenshots');
 const TRANSITION_MS = 700;
 const SMALL_VIEWPORT = {width: 375, height: 667};
+const LARGE_VIEWPORT = {width: 430, height: 932};
 
 const STANDARD_VARIANT = {suffix: '', device: {}, parameters: {}};
-const DENSE_VARIANTS = [
-  {suffix: '-small', device: {viewport: SMALL_VIEWPORT}, parameters: {}},
+const SMALL_VARIANT = {
+  suffix: '-small',
+  device: {viewport: SMALL_VIEWPORT},
+  parameters: {},
+};
+const LARGE_VARIANT = {
+  suffix: '-large',
+  device: {viewport: LARGE_VIEWPORT},
+  parameters: {},
+};
+const EXTREME_VARIANTS = [
   {
     suffix: '-vnd',
     device: {viewport: SMALL_VIEWPORT},
@@ -27,7 +37,16 @@ interface ScreenState {
   parameters?: Record<string, string>;
   /** Also captures a small phone, with ordinary and with extreme content. */
   isDense?: boolean;
+  /** Also captures a small phone. isDense implies it. */
+  hasSmallVariant?: boolean;
+  /** Also captures a large phone. */
+  hasLargeVariant?: boolean;
   reachState?(page: Page): Promise<unknown>;
+}
+
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({colorScheme});
+  await page.waitForTimeout(TRANSITION_MS);
 }
 
 async function findSeriousViolations(page: Page) {
@@ -43,11 +62,19 @@ async function findSeriousViolations(page: Page) {
 /** Saves a light and a dark screenshot of a state, and checks both with axe. */
 export function captureState(
   name: string,
-  {parameters, isDense, reachState}: ScreenState = {},
+  {
+    parameters,
+    isDense,
+    hasSmallVariant = isDense,
+    hasLargeVariant,
+    reachState,
+  }: ScreenState = {},
 ) {
   for (const variant of [
     STANDARD_VARIANT,
-    ...(isDense ? DENSE_VARIANTS : []),
+    ...(hasSmallVariant ? [SMALL_VARIANT] : []),
+    ...(hasLargeVariant ? [LARGE_VARIANT] : []),
+    ...(isDense ? EXTREME_VARIANTS : []),
   ]) {
     test.describe(() => {
       test.use(variant.device);
@@ -62,16 +89,19 @@ export function captureState(
         await reachState?.(page);
 
         for (const colorScheme of ['light', 'dark'] as const) {
-          await page.emulateMedia({colorScheme});
-          await page.waitForTimeout(TRANSITION_MS);
+          await setColorScheme(page, colorScheme);
           await page.screenshot({
             path: path.join(
               OUTPUT_DIRECTORY,
               `${name}${variant.suffix}-${colorScheme}.png`,
             ),
           });
-          expect.soft(await findSeriousViolations(page)).toEqual([]);
         }
+
+        // axe runs last, because a toast or a pending state ends before it finishes.
+        expect.soft(await findSeriousViolations(page)).toEqual([]);
+        await setColorScheme(page, 'light');
+        expect.soft(await findSeriousViolations(page)).toEqual([]);
         expect(await page.pageErrors()).toEqual([]);
       });
     });

@@ -4,6 +4,7 @@ export const FAULTS = [
   'databaseOpen',
   'databaseRead',
   'databaseSlow',
+  'databaseTooNew',
   'diskFull',
   // Network
   'offline',

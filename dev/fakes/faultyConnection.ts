@@ -3,6 +3,7 @@ import type {Faults} from './faults';
 import {waitForDelay} from './waitForDelay';
 
 const SLOW_READ_DELAY_MS = 5000;
+const FUTURE_SCHEMA_VERSION = 1000;
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/;
 /** The reads that screens make. Start-up makes none of them. */
 const LEDGER_READ_PATTERN =
@@ -15,6 +16,9 @@ export async function openFaultyConnection(
 ): Promise<SqlConnection> {
   if (faults.has('databaseOpen')) {
     throw new Error('unable to open database file');
+  }
+  if (faults.has('databaseTooNew')) {
+    await connection.execute(`PRAGMA user_version = ${FUTURE_SCHEMA_VERSION}`);
   }
   return {
     async execute<Row>(sql: string, parameters?: SqlValue[]) {

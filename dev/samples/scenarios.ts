@@ -11,6 +11,7 @@ import {
   type LocalDateTime,
 } from '../../src/domain/dates/localTime';
 import type {Entry} from '../../src/domain/entries/entry';
+import type {IncomePeriod} from '../../src/domain/recurring/incomeSource';
 import {
   buildEntry,
   buildFixedCost,
@@ -45,6 +46,37 @@ function buildDeficitLedger(now: LocalDateTime): SampleLedger {
       {categoryId: 'food', amountMinor: 8000},
       {categoryId: 'shopping', amountMinor: 5000},
     ]),
+  };
+}
+
+/** Pays on weekdays from 09:00 to 17:00, with a raise from next month. */
+function buildWorkHoursLedger(now: LocalDateTime): SampleLedger {
+  const raiseDate = `${addMonths(getYearMonth(now.localDate), 1)}-01`;
+  const terms: Partial<IncomePeriod> = {
+    cycle: 'monthly',
+    workStart: '09:00',
+    workEnd: '17:00',
+    workDays: [1, 2, 3, 4, 5],
+  };
+  return {
+    incomeSources: [
+      buildIncomeSource({
+        periods: [
+          buildIncomePeriod({
+            ...terms,
+            amountMinor: 420_000,
+            startDate: addDays(now.localDate, -30),
+            endDate: raiseDate,
+          }),
+          buildIncomePeriod({
+            ...terms,
+            amountMinor: 460_000,
+            startDate: raiseDate,
+          }),
+        ],
+      }),
+    ],
+    entries: buildTodayEntries(now, [{categoryId: 'coffee', amountMinor: 450}]),
   };
 }
 
@@ -140,7 +172,12 @@ function buildExtremeLedger(
       240,
       1,
     ),
-    ...generateEntries(getDayRange(now.localDate), 39, 2),
+    ...buildTodayEntries(
+      now,
+      generateEntries(getDayRange(now.localDate), 39, 2).map(
+        ({categoryId, amountMinor, note}) => ({categoryId, amountMinor, note}),
+      ),
+    ),
   ].map(entry => ({...entry, amountMinor: entry.amountMinor * 1_234_567}));
   return {
     currencyCode,
@@ -169,7 +206,7 @@ function buildExtremeLedger(
         amountMinor: 999_999_999_999,
         note: LONG_NAME.repeat(12),
         localDate: now.localDate,
-        time: '23:00',
+        time: convertToClockTime(now.msOfDay),
       }),
     ],
   };
@@ -184,6 +221,7 @@ export const SCENARIOS: Record<
   noIncome: () => ({}),
   demo: buildDemoLedger,
   deficit: buildDeficitLedger,
+  workHours: buildWorkHoursLedger,
   large: now =>
     buildLargeLedger(now.localDate, {
       entryCount: 100_000,

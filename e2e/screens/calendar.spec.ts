@@ -18,7 +18,11 @@ async function selectDays(page: Page) {
   }
 }
 
-captureState('calendar', {isDense: true, reachState: openCalendar});
+captureState('calendar', {
+  isDense: true,
+  hasLargeVariant: true,
+  reachState: openCalendar,
+});
 captureState('calendar-past-month', {
   reachState: page => pressInCalendar(page, 'Previous month'),
 });

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {captureState} from '../captureState';
-import {openTab, pressButton, selectOption} from '../preview';
+import {openTab, pressButton, pressButtons, selectOption} from '../preview';
 
 async function openCategories(page: Page, ...buttonNames: (string | RegExp)[]) {
   await openTab(page, 'Settings');
@@ -20,6 +20,9 @@ async function archiveIncomeCategories(page: Page, names: string[]) {
 }
 
 captureState('categories', {isDense: true, reachState: openCategories});
+captureState('categories-from-entry', {
+  reachState: pressButtons('Add entry', 'Edit categories'),
+});
 captureState('categories-archived', {
   reachState: page => archiveIncomeCategories(page, ['Fees', 'Gifts']),
 });

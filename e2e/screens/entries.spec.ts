@@ -26,7 +26,7 @@ captureState('entry-income-categories', {
   },
 });
 captureState('entry-amount-empty', {reachState: page => typeExpense(page, '')});
-captureState('entry-amount', {reachState: typeExpense});
+captureState('entry-amount', {hasLargeVariant: true, reachState: typeExpense});
 captureState('entry-amount-longest', {
   isDense: true,
   reachState: page => typeExpense(page, '999999999999'),

@@ -1,14 +1,32 @@
 import {captureState} from '../captureState';
 import {pressButton, scrollDown} from '../preview';
 
-captureState('home-green', {isDense: true});
+/** Keeps a card's heading clear of the collapsed header. */
+const COLLAPSED_HEADER_MARGIN_PX = 130;
+
+captureState('home', {isDense: true, hasLargeVariant: true});
 captureState('home-red', {
   parameters: {scenario: 'deficit', now: '2027-01-21T10:00'},
+});
+captureState('home-day-off', {
+  parameters: {scenario: 'workHours', now: '2027-01-23T11:00'},
+});
+captureState('home-before-work', {
+  parameters: {scenario: 'workHours', now: '2027-01-21T08:00'},
+});
+captureState('home-after-work', {
+  parameters: {scenario: 'workHours', now: '2027-01-21T20:00'},
 });
 captureState('home-no-income', {parameters: {scenario: 'noIncome'}});
 captureState('home-mix', {
   isDense: true,
-  reachState: page => scrollDown(page, 640),
+  reachState: page =>
+    page
+      .getByRole('heading', {name: 'Today’s mix'})
+      .evaluate((heading, marginPx) => {
+        heading.style.scrollMarginTop = `${marginPx}px`;
+        heading.scrollIntoView();
+      }, COLLAPSED_HEADER_MARGIN_PX),
 });
 captureState('home-forecast', {
   isDense: true,
@@ -34,3 +52,6 @@ captureState('home-income-paused', {
 captureState('home-loading', {parameters: {fault: 'databaseSlow'}});
 captureState('home-error', {parameters: {fault: 'databaseRead'}});
 captureState('startup-error', {parameters: {fault: 'databaseOpen'}});
+captureState('startup-database-too-new', {
+  parameters: {fault: 'databaseTooNew'},
+});

@@ -1,5 +1,5 @@
 import {captureState} from '../captureState';
-import {pressButton, pressButtons, selectOption} from '../preview';
+import {openTab, pressButton, pressButtons, selectOption} from '../preview';
 
 const FIXED_COSTS_LINK = /^(Review fixed costs|Spread rent)/;
 
@@ -18,6 +18,10 @@ captureState('income-list-error', {
 captureState('income-list-paused', {
   reachState: pressButtons('Income sources', 'Pause Evening class'),
 });
+captureState('income-list-raise', {
+  parameters: {scenario: 'workHours'},
+  reachState: pressButtons('Income sources'),
+});
 captureState('income-delete', {
   reachState: pressButtons('Income sources', 'Delete Salary'),
 });
@@ -33,6 +37,7 @@ captureState('income-form-invalid', {
   },
 });
 captureState('income-form-effective-date', {
+  hasSmallVariant: true,
   async reachState(page) {
     await pressButtons('Income sources', 'Edit Salary')(page);
     await page.getByLabel('Take-home amount').fill('6500');
@@ -47,6 +52,13 @@ captureState('fixed-costs', {
 captureState('fixed-costs-empty', {
   parameters: {scenario: 'deficit'},
   reachState: pressButtons(FIXED_COSTS_LINK),
+});
+captureState('fixed-costs-error', {
+  parameters: {fault: 'databaseRead'},
+  async reachState(page) {
+    await openTab(page, 'Settings');
+    await pressButton(page, /^Fixed costs/);
+  },
 });
 captureState('fixed-cost-form', {
   reachState: pressButtons(FIXED_COSTS_LINK, 'Edit Rent'),

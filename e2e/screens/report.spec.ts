@@ -22,6 +22,7 @@ async function openInsightsRow(page: Page, name: string | RegExp) {
 }
 
 captureState('report-month', {
+  hasLargeVariant: true,
   isDense: true,
   reachState: page => openTab(page, 'Report'),
 });
@@ -138,6 +139,7 @@ captureState('category-detail-locked', {
 });
 
 captureState('timeline', {
+  hasSmallVariant: true,
   parameters: PRO,
   reachState: page => openInsightsRow(page, 'Timeline'),
 });

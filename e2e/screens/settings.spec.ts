@@ -13,6 +13,7 @@ async function searchCurrencies(page: Page, query: string) {
 }
 
 captureState('settings', {
+  hasLargeVariant: true,
   isDense: true,
   reachState: page => openTab(page, 'Settings'),
 });
@@ -28,6 +29,13 @@ captureState('settings-backup-failed', {
   async reachState(page) {
     await openTab(page, 'Settings');
     await page.getByText('Automatic backup failed').waitFor();
+  },
+});
+captureState('settings-not-uploaded', {
+  parameters: {tier: 'tier2', fault: 'iCloudNotUploaded'},
+  async reachState(page) {
+    await openTab(page, 'Settings');
+    await page.getByText('Not uploaded').scrollIntoViewIfNeeded();
   },
 });
 captureState('settings-theme', {reachState: page => openRow(page, /^Theme/)});

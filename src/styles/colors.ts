@@ -38,6 +38,8 @@ export const lightColors = {
   positiveTint: '#DCFCE7',
   negative: '#B91C1C',
   negativeTint: '#FEE2E2',
+  warning: '#78350F',
+  warningTint: '#FEF3C7',
 
   badge: '#FDE68A',
   badgeText: '#78350F',
@@ -67,6 +69,8 @@ export const darkColors: ThemeColors = {
   positiveTint: '#12301F',
   negative: '#F87171',
   negativeTint: '#3B1A22',
+  warning: '#FDE68A',
+  warningTint: '#3A2E12',
 
   toast: '#2E3350',
 };

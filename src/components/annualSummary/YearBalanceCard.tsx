@@ -1,42 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
-import {formatAmount} from '../../domain/money/formatAmount';
 import {formatPercent} from '../../domain/money/formatNumber';
 import type {AnnualSummary} from '../../domain/reports/annualSummary';
 import {spacing} from '../../styles/layout';
 import {AmountText} from '../ui/AmountText';
 import {Badge} from '../ui/Badge';
 import {HeaderCard} from '../ui/HeaderCard';
+import {StatRow} from '../ui/StatRow';
 import {Text} from '../ui/Text';
-
-interface TotalProps {
-  label: string;
-  amountMinor: number;
-  align: 'left' | 'right';
-}
-
-function Total({label, amountMinor, align}: TotalProps): ReactElement {
-  const format = useAmountFormat();
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}, ${formatAmount(amountMinor, format)}`}
-      style={styles.total}>
-      <Text variant="caption" color="headerLabel" align={align} isCompact>
-        {label}
-      </Text>
-      <AmountText
-        variant="bodyMedium"
-        amountMinor={amountMinor}
-        align={align}
-        isOnHeader
-        isFitted
-      />
-    </View>
-  );
-}
 
 export function YearBalanceCard({
   summary,
@@ -47,14 +19,12 @@ export function YearBalanceCard({
   return (
     <HeaderCard
       footer={
-        <View style={styles.totals}>
-          <Total
-            label="Income"
-            amountMinor={summary.incomeMinor}
-            align="left"
-          />
-          <Total label="Spent" amountMinor={summary.spentMinor} align="right" />
-        </View>
+        <StatRow
+          stats={[
+            {label: 'Income', amountMinor: summary.incomeMinor},
+            {label: 'Spent', amountMinor: summary.spentMinor},
+          ]}
+        />
       }>
       <View style={styles.titleRow}>
         <Text variant="overline" color="headerLabel" isCompact>
@@ -84,6 +54,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  totals: {flexDirection: 'row', gap: spacing.md},
-  total: {flex: 1},
 });

@@ -28,7 +28,7 @@ export function LockPanel({onUnlock}: LockPanelProps): ReactElement {
       {onUnlock && (
         <Card style={[styles.footer, {bottom}]}>
           <Text variant="secondary" color="secondaryText" align="center">
-            Your iPhone’s passcode always works.
+            You can also use your passcode.
           </Text>
           <Button label="Unlock" icon="unlock" onPress={onUnlock} />
         </Card>

@@ -38,7 +38,7 @@ export function BackupFileList({
     );
   }
   if (!files) {
-    return <Skeleton />;
+    return <Skeleton variant="rows" />;
   }
   if (files.length === 0) {
     return <StateMessage icon="cloud" {...emptyState} />;

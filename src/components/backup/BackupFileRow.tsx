@@ -17,8 +17,8 @@ const MIN_TEXT_WIDTH = 120;
 const UPLOAD_STATES = {
   uploaded: {text: 'In iCloud', icon: 'cloud', tone: 'accent'},
   pending: {text: 'Waiting to upload', icon: 'upload-cloud', tone: 'neutral'},
-  quotaExceeded: {text: 'Not uploaded', icon: 'cloud-off', tone: 'badge'},
-  failed: {text: 'Not uploaded', icon: 'cloud-off', tone: 'badge'},
+  quotaExceeded: {text: 'Not uploaded', icon: 'cloud-off', tone: 'warning'},
+  failed: {text: 'Not uploaded', icon: 'cloud-off', tone: 'warning'},
 } as const;
 
 interface BackupFileRowProps {
@@ -45,20 +45,25 @@ export function BackupFileRow({
     file.sizeBytes === null
       ? kindText
       : `${kindText} · ${formatFileSize(file.sizeBytes, decimalSeparator)}`;
+  const stateText = file.isDownloaded
+    ? uploadText
+    : `${uploadText}, not downloaded`;
+  // The icon alone marks a synced file, so that the other states stand out.
+  const isSynced = file.uploadState === 'uploaded' && file.isDownloaded;
 
   return (
     <View style={styles.row}>
       <IconCircle icon={icon} tone={tone} />
       <View
         accessible
+        role="group"
+        aria-label={`${timeText}, ${detailText}, ${stateText}`}
         style={[styles.texts, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
         <Text variant="bodyMedium">{timeText}</Text>
         <Text variant="caption" color="secondaryText">
           {detailText}
         </Text>
-        <Text variant="captionMedium" color="secondaryText">
-          {file.isDownloaded ? uploadText : `${uploadText}, not downloaded`}
-        </Text>
+        {!isSynced && <Text variant="captionMedium">{stateText}</Text>}
       </View>
       <View style={styles.actions}>
         <Touchable

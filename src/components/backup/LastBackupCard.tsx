@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {BackupFile} from '../../domain/backup/backupFile';
 import {spacing} from '../../styles/layout';
 import {FittedText} from '../ui/FittedText';
 import {HeaderCard} from '../ui/HeaderCard';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
+import type {BackupListing} from './BackupFileList';
 import {useFormatBackupTime} from './useFormatBackupTime';
 
 const STATUSES = {
-  none: {icon: 'smartphone', text: 'No backup from this iPhone'},
+  none: {icon: 'smartphone', text: 'This iPhone isn’t backed up yet'},
   unconfirmed: {icon: 'cloud', text: 'Waiting for iCloud to confirm'},
   missing: {icon: 'cloud', text: 'Not listed in iCloud yet'},
   uploaded: {icon: 'check-circle', text: 'Safe in your iCloud'},
@@ -20,13 +20,12 @@ const STATUSES = {
 
 interface LastBackupCardProps {
   lastBackupAt: number | null;
-  /** Undefined while iCloud has not answered. */
-  files: readonly BackupFile[] | undefined;
+  listing: BackupListing;
 }
 
 function getStatusName({
   lastBackupAt,
-  files,
+  listing: {files},
 }: LastBackupCardProps): keyof typeof STATUSES {
   if (lastBackupAt === null) {
     return 'none';
@@ -43,10 +42,13 @@ function getStatusName({
 /** Calls a backup safe only after iCloud has confirmed its upload. */
 export function LastBackupCard(props: LastBackupCardProps): ReactElement {
   const formatBackupTime = useFormatBackupTime();
-  const {lastBackupAt} = props;
+  const {lastBackupAt, listing} = props;
   const {icon, text} = STATUSES[getStatusName(props)];
+  const backupAt = lastBackupAt ?? listing.files?.[0]?.createdAt;
+  const isLoading = !listing.files && listing.errorCode === null;
+  const fallbackText = isLoading ? 'Checking…' : 'None yet';
   const timeText =
-    lastBackupAt === null ? 'None yet' : formatBackupTime(lastBackupAt);
+    backupAt === undefined ? fallbackText : formatBackupTime(backupAt);
   return (
     <HeaderCard>
       <View

@@ -26,9 +26,8 @@ const TEXTS = {
   },
   undo: {
     title: 'Undo the restore?',
-    message:
-      'Your data goes back to how it was before. Anything you’ve changed since the restore will be lost.',
-    action: {label: 'Replace and undo', variant: 'destructive'},
+    message: 'Changes made since the restore will be lost.',
+    action: {label: 'Bring back earlier data', variant: 'destructive'},
   },
 } as const;
 
@@ -104,7 +103,7 @@ export function RestoreConfirmationDialog({
       </View>
       {removedCount > 0 && (
         <Notice
-          tone="badge"
+          tone="warning"
           icon="alert-triangle"
           message={`You’ll have ${formatCount(removedCount, 'fewer entry', 'fewer entries')}.`}
         />

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import type {BackupIdentity} from '../../domain/backup/backupFile';
 import {ListRow} from '../ui/ListRow';
-import {useFormatBackupTime} from './useFormatBackupTime';
 
 interface UndoRestoreRowProps {
   undoCopy: BackupIdentity;
@@ -12,12 +11,11 @@ export function UndoRestoreRow({
   undoCopy,
   onRestore,
 }: UndoRestoreRowProps): ReactElement {
-  const formatBackupTime = useFormatBackupTime();
   return (
     <ListRow
       icon="rotate-ccw"
       title="Undo restore"
-      description={`Go back to ${formatBackupTime(undoCopy.createdAt)}`}
+      description="Bring back your earlier data"
       onPress={() => onRestore(undoCopy)}
     />
   );

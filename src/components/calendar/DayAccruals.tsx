@@ -6,7 +6,6 @@ import type {DaySummary} from '../../domain/reports/daySummary';
 import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
 import {calculateIncomeMix} from '../../domain/reports/mix';
 import {spacing} from '../../styles/layout';
-import {Icon} from '../ui/Icon';
 import {IconCircle} from '../ui/IconCircle';
 import {ListGroup} from '../ui/ListGroup';
 import {RowAmount} from '../ui/RowAmount';
@@ -63,7 +62,6 @@ export function DayAccruals({
               description="This day’s share"
               isSingleLine>
               <RowAmount amountMinor={-day.fixedCostMinor} />
-              <Icon name="chevron-right" size={18} color="secondaryText" />
             </RowLayout>
           </Touchable>
         )}

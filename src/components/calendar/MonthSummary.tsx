@@ -56,7 +56,7 @@ export function MonthSummary({
     return (
       <Card title={`Nothing in ${monthName}`} accessory={todayLink}>
         <Explanation
-          text={`Your days count from ${formatDate(trackingStartDate, 'dayMonthYear')}.`}
+          text={`Your records start on ${formatDate(trackingStartDate, 'dayMonthYear')}.`}
         />
       </Card>
     );

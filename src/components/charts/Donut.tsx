@@ -116,7 +116,7 @@ export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
 const styles = StyleSheet.create({
   center: {
     position: 'absolute',
-    inset: SELECTION_GROWTH + RING_WIDTH + 7,
+    inset: SELECTION_GROWTH + RING_WIDTH + 11,
     justifyContent: 'center',
   },
 });

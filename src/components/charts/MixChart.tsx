@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatAmount} from '../../domain/money/formatAmount';
@@ -16,6 +16,9 @@ const MAX_COLLAPSED_ROWS = 5;
 const MAX_SIDE_AMOUNT_LENGTH = 10;
 /** Keeps a 12-digit total legible in the center. */
 const LARGE_DONUT_SIZE = 188;
+/** Leaves room for the legend's labels on a screen of up to NARROW_SCREEN_WIDTH. */
+const SMALL_DONUT_SIZE = 116;
+const NARROW_SCREEN_WIDTH = 375;
 
 interface MixChartProps {
   /** Largest first. */
@@ -51,6 +54,7 @@ export function MixChart({
 }: MixChartProps): ReactElement {
   const {colors} = useTheme();
   const format = useAmountFormat();
+  const {width} = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const canCollapse = slices.length > MAX_COLLAPSED_ROWS;
   const visibleSlices =
@@ -62,13 +66,15 @@ export function MixChart({
       formatAmount(slice.amountMinor, format).length > MAX_SIDE_AMOUNT_LENGTH,
   );
   const isStacked = isNarrow || hasLongAmount;
+  const stackedSize = isNarrow ? undefined : LARGE_DONUT_SIZE;
+  const sideSize = width <= NARROW_SCREEN_WIDTH ? SMALL_DONUT_SIZE : undefined;
 
   return (
     <View style={[styles.chart, !isStacked && styles.row]}>
       <Donut
         slices={visibleSlices}
         caption={caption}
-        size={hasLongAmount && !isNarrow ? LARGE_DONUT_SIZE : undefined}
+        size={isStacked ? stackedSize : sideSize}
       />
       <View
         style={[
@@ -94,7 +100,7 @@ export function MixChart({
 }
 
 const styles = StyleSheet.create({
-  chart: {alignItems: 'center', columnGap: spacing.md, rowGap: spacing.sm},
+  chart: {alignItems: 'center', gap: spacing.sm},
   row: {flexDirection: 'row'},
   legend: {gap: 6},
   stackedLegend: {alignSelf: 'stretch'},

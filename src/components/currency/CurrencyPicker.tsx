@@ -48,8 +48,9 @@ export function CurrencyPicker({
         ListEmptyComponent={
           <StateMessage
             icon="search"
+            tone="neutral"
             title="No currency found"
-            message="Try its name, its three-letter code or its symbol."
+            message="Try a name, code or symbol."
             secondaryAction={{
               label: 'Show all currencies',
               onPress: () => setQuery(''),

@@ -114,7 +114,12 @@ export function AmountStep({
           />
         </MaskedAmounts>
       )}
-      <EntryDetailsRow draft={draft} now={now} onChange={onChange} />
+      <EntryDetailsRow
+        draft={draft}
+        now={now}
+        isKeyboardVisible={isKeyboardVisible}
+        onChange={onChange}
+      />
     </Sheet>
   );
 }

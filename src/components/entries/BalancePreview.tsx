@@ -18,6 +18,8 @@ import {Text} from '../ui/Text';
 interface BalancePreviewProps {
   dayBefore: LiveDay;
   dayAfter: LiveDay;
+  /** False until the user has typed an amount above 0. */
+  hasAmount: boolean;
   status: EarningStatus;
   msOfDay: number;
 }
@@ -26,6 +28,7 @@ interface BalancePreviewProps {
 export function BalancePreview({
   dayBefore,
   dayAfter,
+  hasAmount,
   status,
   msOfDay,
 }: BalancePreviewProps): ReactElement {
@@ -63,7 +66,7 @@ export function BalancePreview({
       </View>
       <View style={styles.texts}>
         <Text variant="caption" color="secondaryText" isCompact>
-          After this{' '}
+          {hasAmount ? 'After this' : 'Balance now'}{' '}
           <AmountText
             variant="captionStrong"
             amountMinor={after.balanceMinor}
@@ -71,9 +74,14 @@ export function BalancePreview({
             numberOfLines={0}
           />
         </Text>
-        <Text variant="captionStrong" color={SIGN_COLORS[after.sign]} isCompact>
-          {outcomes[after.sign]}
-        </Text>
+        {hasAmount && (
+          <Text
+            variant="captionStrong"
+            color={SIGN_COLORS[after.sign]}
+            isCompact>
+            {outcomes[after.sign]}
+          </Text>
+        )}
       </View>
     </>
   );

@@ -14,12 +14,13 @@ import {Icon} from '../ui/Icon';
 import {PickerButton} from '../ui/PickerButton';
 import {TextInput} from '../ui/TextInput';
 
-/** A longer note gets a row of its own. */
+/** A longer note gets a row of its own while the keyboard replaces the keypad. */
 const MAX_INLINE_NOTE_LENGTH = 14;
 
 interface EntryDetailsRowProps {
   draft: EntryDraft;
   now: LocalDateTime;
+  isKeyboardVisible: boolean;
   onChange(changes: Partial<EntryDraft>): void;
 }
 
@@ -27,12 +28,15 @@ interface EntryDetailsRowProps {
 export function EntryDetailsRow({
   draft,
   now,
+  isKeyboardVisible,
   onChange,
 }: EntryDetailsRowProps): ReactElement {
   const {uses24HourClock} = useRegion();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateTime = getDraftDateTime(draft, now);
   const dateText = formatRelativeDate(dateTime.localDate, now.localDate);
+  const isNoteWide =
+    isKeyboardVisible && draft.note.length > MAX_INLINE_NOTE_LENGTH;
 
   return (
     <View style={styles.row}>
@@ -43,11 +47,7 @@ export function EntryDetailsRow({
         isSmall
         onPress={() => setIsPickerOpen(true)}
       />
-      <View
-        style={[
-          styles.note,
-          draft.note.length > MAX_INLINE_NOTE_LENGTH && styles.wideNote,
-        ]}>
+      <View style={[styles.note, isNoteWide && styles.wideNote]}>
         <TextInput
           label="Note"
           placeholder="Add a note"

@@ -43,9 +43,10 @@ export function EntryImpact({
   const dayBefore = storedEntry
     ? removeEntryFromDay(liveDay, storedEntry)
     : liveDay;
+  const hasAmount = amount.amountMinor > 0;
   // Beside the typed amount, the earning time would reveal a hidden wage.
   const earningTime =
-    amount.amountMinor > 0 && !isMasked
+    hasAmount && !isMasked
       ? describeEarningTime(
           amount.amountMinor,
           todayLedger.incomeSources,
@@ -68,6 +69,7 @@ export function EntryImpact({
           <BalancePreview
             dayBefore={dayBefore}
             dayAfter={addEntryToDay(dayBefore, amount)}
+            hasAmount={hasAmount}
             status={getEarningStatus(todayLedger.incomeSources, now)}
             msOfDay={now.msOfDay}
           />

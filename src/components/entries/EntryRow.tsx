@@ -35,6 +35,8 @@ export interface EntryActions {
 interface EntryRowProps extends EntryActions {
   entry: Entry;
   category: Category;
+  /** Makes the note, if there is one, the title instead of the category's name. */
+  prefersNoteTitle?: boolean;
   /** Lets the list close the row that was open before. */
   onSwipeStart?(row: SwipeableMethods | null): void;
 }
@@ -43,6 +45,7 @@ interface EntryRowProps extends EntryActions {
 export const EntryRow = memo(function EntryRowContent({
   entry,
   category,
+  prefersNoteTitle = false,
   onEditEntry,
   onDeleteEntry,
   onSwipeStart,
@@ -57,6 +60,7 @@ export const EntryRow = memo(function EntryRowContent({
   const amountMinor = getSignedAmount(entry);
   const time = formatTime(getEntryDateTime(entry).msOfDay, uses24HourClock);
   const description = entry.note === '' ? time : `${time} · ${entry.note}`;
+  const hasNoteTitle = prefersNoteTitle && entry.note !== '';
 
   function runAction(action: (entry: Entry) => void): void {
     swipeable.current?.close();
@@ -98,8 +102,8 @@ export const EntryRow = memo(function EntryRowContent({
         pressedStyle={styles.pressedRow}>
         <RowLayout
           leading={<CategoryIcon category={category} />}
-          title={category.name}
-          description={description}
+          title={hasNoteTitle ? entry.note : category.name}
+          description={hasNoteTitle ? time : description}
           isSingleLine>
           <RowAmount amountMinor={amountMinor} />
         </RowLayout>

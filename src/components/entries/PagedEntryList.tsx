@@ -37,6 +37,8 @@ interface PagedEntryListProps {
   footer?: ReactElement;
   emptyState: ReactNode;
   hasDayHeadings?: boolean;
+  /** For a list of one category, whose name every row would repeat. */
+  prefersNoteTitles?: boolean;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
 }
@@ -59,6 +61,7 @@ export function PagedEntryList({
   footer,
   emptyState,
   hasDayHeadings = true,
+  prefersNoteTitles,
   scrollResetKey,
 }: PagedEntryListProps): ReactElement {
   const {entries, categories, today, onLoadMore, onEditEntry, onDeleteEntry} =
@@ -101,6 +104,7 @@ export function PagedEntryList({
           <EntryRow
             entry={item}
             category={category}
+            prefersNoteTitle={prefersNoteTitles}
             onEditEntry={onEditEntry}
             onDeleteEntry={onDeleteEntry}
             onSwipeStart={closePreviousRow}
@@ -126,7 +130,9 @@ export function PagedEntryList({
       ListFooterComponent={footer}
       ListEmptyComponent={
         <View style={styles.state}>
-          <LoadableView loadable={entries}>{() => emptyState}</LoadableView>
+          <LoadableView loadable={entries} skeleton="rows">
+            {() => emptyState}
+          </LoadableView>
         </View>
       }
       contentContainerStyle={{

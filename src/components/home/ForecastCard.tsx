@@ -29,7 +29,7 @@ export function ForecastCard({
           isFitted
         />
         <Text variant="secondary" color="secondaryText">
-          {`If you keep spending ${averageText} a day${hasFixedCosts ? ',\non top of your fixed costs' : ''}`}
+          {`If you keep spending ${averageText} a day${hasFixedCosts ? ' plus fixed costs' : ''}`}
         </Text>
       </View>
       <LinkButton

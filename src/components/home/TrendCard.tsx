@@ -4,9 +4,10 @@ import type {LocalDate} from '../../domain/dates/localDate';
 import type {DaySummary} from '../../domain/reports/daySummary';
 import {BarChart} from '../charts/BarChart';
 import {createDayBar, formatDayName} from '../charts/chartBar';
-import {AmountText} from '../ui/AmountText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
+import {RowAmount} from '../ui/RowAmount';
+import {Text} from '../ui/Text';
 
 interface TrendCardProps {
   days: readonly DaySummary[];
@@ -34,10 +35,9 @@ export function TrendCard({
     <Card
       title={selectedDay ? formatDayName(selectedDay) : 'Last 7 days'}
       accessory={
-        <AmountText
+        <RowAmount
           variant="section"
           amountMinor={selectedDay?.balanceMinor ?? balanceMinor}
-          isSigned
         />
       }>
       <BarChart
@@ -47,6 +47,9 @@ export function TrendCard({
         selectedKey={selectedDay?.date ?? null}
         onSelect={setSelectedDate}
       />
+      <Text variant="caption" color="secondaryText">
+        Today shows your balance by midnight.
+      </Text>
       {selectedDay && (
         <Button
           variant="secondary"

@@ -24,7 +24,7 @@ export function HourlyRateCard({
       <StateMessage
         icon="clock"
         title="No hourly rate"
-        message="No income source earned anything in this period."
+        message="You had no pay in this period."
         action={{label: 'Open income sources', onPress: onOpenIncome}}
       />
     );

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {formatAmount} from '../../domain/money/formatAmount';
-import {formatPercent} from '../../domain/money/formatNumber';
+import {
+  formatFixedPercent,
+  formatPercent,
+} from '../../domain/money/formatNumber';
 import type {Insights} from '../../domain/reports/insights';
-import {spacing} from '../../styles/layout';
 import {CategoryShareRow} from '../report/CategoryShareRow';
-import {Figure} from '../report/Figure';
+import {FigurePair} from '../report/FigurePair';
 import type {ReportActions} from '../report/reportActions';
 import {ShareRow} from '../report/ShareRow';
 import {Card} from '../ui/Card';
@@ -24,19 +25,16 @@ export function IncomeSharesCard({
   const format = useAmountFormat();
   return (
     <Card title="Where it came from">
-      <View style={styles.figures}>
-        <Figure
-          label="All income"
-          value={formatAmount(insights.incomeMinor, format)}
-          style={styles.income}
-        />
-        <Figure
-          label="Extra income"
-          value={formatPercent(insights.extraIncomeRatio, format)}
-          align="right"
-          style={styles.extraIncome}
-        />
-      </View>
+      <FigurePair
+        amount={{
+          label: 'All income',
+          value: formatAmount(insights.incomeMinor, format),
+        }}
+        percentage={{
+          label: 'Extra income',
+          value: formatPercent(insights.extraIncomeRatio, format),
+        }}
+      />
       {insights.sourceShares.map(({id, label, color, amountMinor, ratio}) => (
         <ShareRow
           key={id}
@@ -45,7 +43,7 @@ export function IncomeSharesCard({
           color={color}
           ratio={ratio}
           valueText={formatAmount(amountMinor, format)}
-          detailText={formatPercent(ratio, format)}
+          detailText={formatFixedPercent(ratio, format)}
           onPress={actions.onOpenIncome}
         />
       ))}
@@ -59,9 +57,3 @@ export function IncomeSharesCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', gap: spacing.sm},
-  income: {flex: 1},
-  extraIncome: {width: 112},
-});

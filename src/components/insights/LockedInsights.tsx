@@ -14,14 +14,41 @@ const EXAMPLE_BARS = [
   {y: 59, width: 40, color: CATEGORY_COLORS.pink},
 ];
 
-export function LockedInsights({onUnlock}: {onUnlock(): void}): ReactElement {
+const TOPICS = {
+  hourlyRate: {
+    icon: 'zap',
+    title: 'What is your hour worth?',
+    message: 'See your spending as time.',
+  },
+  categoryTrend: {
+    icon: 'trending-up',
+    title: 'See this category’s trend',
+    message: 'Compare its last 12 months.',
+  },
+  timeline: {
+    icon: 'list',
+    title: 'See every entry',
+    message: 'Your whole history in one list.',
+  },
+} as const;
+
+export type InsightsTopic = keyof typeof TOPICS;
+
+interface LockedInsightsProps {
+  /** The part of Insights that the user tried to open. */
+  topic?: InsightsTopic;
+  onUnlock(): void;
+}
+
+export function LockedInsights({
+  topic = 'hourlyRate',
+  onUnlock,
+}: LockedInsightsProps): ReactElement {
   const {colors} = useTheme();
   return (
     <LockedFeature
       feature="insights"
-      icon="zap"
-      title="What is your hour worth?"
-      message="See your spending as time."
+      {...TOPICS[topic]}
       benefits={[
         'Your hourly rate and income mix',
         'Each category’s hours and trend',

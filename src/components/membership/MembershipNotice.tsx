@@ -12,11 +12,10 @@ type FailureCode = Exclude<BillingErrorCode, 'cancelled'> | 'saveFailed';
 
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   offline: 'You’re offline. Connect to the internet to reach the App Store.',
-  timeout: 'The App Store is taking too long to answer.',
+  timeout: 'The App Store isn’t answering.',
   paymentsRestricted:
     'Purchases are turned off on this iPhone. Check Screen Time in Settings.',
-  productUnavailable:
-    'The App Store isn’t offering every membership right now.',
+  productUnavailable: 'Some memberships aren’t available right now.',
   verificationFailed: 'The App Store couldn’t verify your purchase.',
   storeRefused: 'The App Store couldn’t complete the request.',
   saveFailed:

@@ -28,8 +28,7 @@ const TIER_BENEFITS: Record<PaidTier, string[]> = {
 
 const FOOTNOTES: Partial<Record<Offer['kind'], string>> = {
   upgrade: 'You pay only the difference. Nothing renews.',
-  requiresTier1:
-    'You own the Pro upgrade, which works together with Plus. Buy Plus and Pro comes back too.',
+  requiresTier1: 'Your Pro upgrade needs Plus. Buy Plus to get Pro back.',
 };
 
 const HIGHLIGHT_BORDER_WIDTH = 2;

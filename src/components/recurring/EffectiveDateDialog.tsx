@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import type {LocalDate} from '../../domain/dates/localDate';
 import {DateButton} from '../dates/DateButton';
 import {Dialog} from '../ui/Dialog';
+import {FormField} from '../ui/FormField';
 import {RadioList} from '../ui/RadioList';
 
 const CHOICES = [
@@ -11,14 +12,14 @@ const CHOICES = [
     description: 'Past days stay as they are',
   },
   {
-    value: 'chosenDate',
-    label: 'From a chosen date',
-    description: 'Earlier days stay as they are',
-  },
-  {
     value: 'allDays',
     label: 'To all days',
     description: 'Past days are recalculated',
+  },
+  {
+    value: 'chosenDate',
+    label: 'From a chosen date',
+    description: 'Earlier days stay as they are',
   },
 ] as const;
 
@@ -52,12 +53,14 @@ export function EffectiveDateDialog({
         onChange={setScope}
       />
       {scope === 'chosenDate' && (
-        <DateButton
-          label="Apply from"
-          value={chosenDate}
-          today={today}
-          onChange={setChosenDate}
-        />
+        <FormField label="Apply from">
+          <DateButton
+            label="Apply from"
+            value={chosenDate}
+            today={today}
+            onChange={setChosenDate}
+          />
+        </FormField>
       )}
     </Dialog>
   );

@@ -2,7 +2,7 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import type {LocalDate} from '../../domain/dates/localDate';
 import {hasDaysBefore} from '../../domain/recurring/periods';
 import type {RecurringItem} from '../../domain/recurring/recurringItem';
-import {Button} from '../ui/Button';
+import type {ButtonProps} from '../ui/Button';
 import {type Loadable, LoadableView} from '../ui/LoadableView';
 import {ScrollBody} from '../ui/ScrollBody';
 import {StateMessage, type StateMessageProps} from '../ui/StateMessage';
@@ -22,7 +22,8 @@ export interface RecurringListProps<Item> {
 }
 
 interface RecurringItemListProps<Item> extends RecurringListProps<Item> {
-  addLabel: string;
+  /** The empty state's button. */
+  addAction: ButtonProps;
   emptyState: Pick<StateMessageProps, 'icon' | 'title' | 'message'>;
   renderIcon(item: Item): ReactNode;
   describeItem(item: Item): string;
@@ -31,17 +32,12 @@ interface RecurringItemListProps<Item> extends RecurringListProps<Item> {
 export function RecurringItemList<Item extends RecurringItem>(
   props: RecurringItemListProps<Item>,
 ): ReactElement {
-  const {today, emptyState, renderIcon, describeItem} = props;
+  const {today, addAction, emptyState, renderIcon, describeItem} = props;
   const [itemToDelete, setItemToDelete] = useState<Item | null>(null);
-  const addAction = {
-    label: props.addLabel,
-    icon: 'plus',
-    onPress: props.onAdd,
-  } as const;
 
   return (
     <ScrollBody>
-      <LoadableView loadable={props.items}>
+      <LoadableView loadable={props.items} skeleton="rows">
         {items => (
           <>
             {items.map(item => (
@@ -58,10 +54,8 @@ export function RecurringItemList<Item extends RecurringItem>(
                 onDelete={() => setItemToDelete(item)}
               />
             ))}
-            {items.length === 0 ? (
+            {items.length === 0 && (
               <StateMessage {...emptyState} action={addAction} />
-            ) : (
-              <Button {...addAction} />
             )}
           </>
         )}

@@ -78,12 +78,13 @@ export function TermsFields({
       />
       <FormField label={cycleLabel}>
         <View role="radiogroup" aria-label={cycleLabel} style={styles.chips}>
-          {CYCLES.map(cycle => (
+          {CYCLES.map((cycle, index) => (
             <Chip
               key={cycle}
               role="radio"
               label={CYCLE_NAMES[cycle]}
-              flexBasis="30%"
+              // The middle column holds the longest name.
+              flexBasis={index % 3 === 1 ? '36%' : '27%'}
               isSelected={cycle === cycleField.value}
               onPress={() => cycleField.onChange(cycle)}
             />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {formatAmount} from '../../domain/money/formatAmount';
-import {formatPercent} from '../../domain/money/formatNumber';
+import {formatFixedPercent} from '../../domain/money/formatNumber';
 import type {CategoryShare} from '../../domain/reports/categoryShares';
 import {formatHours} from '../../domain/reports/countedHours';
 import {calculateEarningMs} from '../../domain/reports/insights';
@@ -24,7 +24,7 @@ export function CategoryShareRow({
   const amountText = formatAmount(amountMinor, format);
   const texts =
     hourlyRateMinor === null
-      ? {valueText: amountText, detailText: formatPercent(ratio, format)}
+      ? {valueText: amountText, detailText: formatFixedPercent(ratio, format)}
       : {
           valueText: formatHours(
             calculateEarningMs(amountMinor, hourlyRateMinor),

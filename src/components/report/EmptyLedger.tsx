@@ -18,7 +18,7 @@ export function EmptyLedger({
       icon="bar-chart-2"
       title="Nothing to report yet"
       message="Add your income or an expense, and the charts fill in from there."
-      action={{label: 'Set up income', onPress: actions.onOpenIncome}}
+      action={{label: 'Add income', onPress: actions.onOpenIncome}}
       secondaryAction={{label: 'Add an expense', onPress: actions.onAddEntry}}
     />
   );

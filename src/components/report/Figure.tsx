@@ -3,7 +3,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {FittedText} from '../ui/FittedText';
 import {Text, type TextProps} from '../ui/Text';
 
-interface FigureProps extends Pick<TextProps, 'align' | 'color'> {
+export interface FigureProps extends Pick<TextProps, 'align' | 'color'> {
   label: string;
   value: string;
   style?: StyleProp<ViewStyle>;

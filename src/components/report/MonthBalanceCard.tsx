@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {formatDate} from '../../domain/dates/formatDate';
 import type {LocalDate} from '../../domain/dates/localDate';
@@ -8,13 +7,12 @@ import {formatPercent} from '../../domain/money/formatNumber';
 import {getAmountSign} from '../../domain/money/precision';
 import type {DaySummary} from '../../domain/reports/daySummary';
 import type {MonthlyReport} from '../../domain/reports/monthlyReport';
-import {spacing} from '../../styles/layout';
 import {BarChart} from '../charts/BarChart';
 import {createDayBar, formatDayName} from '../charts/chartBar';
 import {SIGN_COLORS} from '../ui/AmountText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
-import {Figure} from './Figure';
+import {FigurePair} from './FigurePair';
 
 const AXIS_LABEL_INTERVAL = 7;
 
@@ -42,6 +40,10 @@ export function MonthBalanceCard({
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const selectedDay = report.days.find(day => day.date === selectedDate);
   const {balanceMinor} = selectedDay ?? report;
+  const savingsRate = {
+    label: 'Savings rate',
+    value: formatPercent(report.savingsRate, format),
+  };
   const bars = report.days.map((day, index) =>
     createDayBar(
       day,
@@ -51,22 +53,14 @@ export function MonthBalanceCard({
 
   return (
     <Card>
-      <View style={styles.figures}>
-        <Figure
-          label={getBalanceLabel(report, selectedDay)}
-          value={formatSignedAmount(balanceMinor, format)}
-          color={SIGN_COLORS[getAmountSign(balanceMinor, format)]}
-          style={styles.balance}
-        />
-        {!selectedDay && (
-          <Figure
-            label="Savings rate"
-            value={formatPercent(report.savingsRate, format)}
-            align="right"
-            style={styles.savingsRate}
-          />
-        )}
-      </View>
+      <FigurePair
+        amount={{
+          label: getBalanceLabel(report, selectedDay),
+          value: formatSignedAmount(balanceMinor, format),
+          color: SIGN_COLORS[getAmountSign(balanceMinor, format)],
+        }}
+        percentage={selectedDay ? undefined : savingsRate}
+      />
       <BarChart
         summary={`Chart of your balance on each day of ${formatDate(report.month, 'monthYear')}`}
         bars={bars}
@@ -84,9 +78,3 @@ export function MonthBalanceCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', gap: spacing.sm},
-  balance: {flex: 1},
-  savingsRate: {width: 104},
-});

@@ -35,7 +35,7 @@ export function SearchResults({
           tone="neutral"
           title={NO_MATCHES_TITLE}
           message="Check the spelling, or try fewer words."
-          secondaryAction={{label: 'Start over', onPress: onClearQuery}}
+          secondaryAction={{label: 'Try another search', onPress: onClearQuery}}
         />
       }
     />

@@ -74,8 +74,7 @@ export function CurrencyChangeDialog({
       </View>
       {nextCurrency.minorDigits < currency.minorDigits && (
         <Text variant="secondary" color="secondaryText" align="center">
-          {nextCurrency.code} amounts are shown rounded. The exact ones are
-          kept, and return if you change back.
+          {nextCurrency.code} is shown rounded. Your exact amounts are kept.
         </Text>
       )}
       {hasFailed && <Notice tone="negative" message={SAVE_FAILURE_MESSAGE} />}

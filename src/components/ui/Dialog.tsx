@@ -37,6 +37,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   // On iOS, Paper would resolve a percentage against the dialog's own height.
   const maxHeight = height - insets.top - insets.bottom - 2 * spacing.md;
+  const isDismissOnly = !action && !children;
   // Paper fades a dialog in only when `visible` changes after mounting.
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => setIsVisible(true), []);
@@ -77,10 +78,18 @@ export function Dialog({
             </AutoFocusView>
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View
+            style={[
+              styles.actions,
+              isDismissOnly && styles.dismissOnlyActions,
+            ]}>
             {action && <Button {...action} />}
             {onDismiss && (
-              <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+              <Button
+                variant={isDismissOnly ? 'secondary' : 'text'}
+                label={dismissLabel}
+                onPress={onDismiss}
+              />
             )}
           </View>
         </View>
@@ -103,4 +112,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },
+  dismissOnlyActions: {paddingBottom: spacing.xl},
 }));

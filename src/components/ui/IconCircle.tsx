@@ -8,6 +8,7 @@ export const TONES = {
   accent: {background: 'accentTint', foreground: 'accent'},
   positive: {background: 'positiveTint', foreground: 'positive'},
   negative: {background: 'negativeTint', foreground: 'negative'},
+  warning: {background: 'warningTint', foreground: 'warning'},
   neutral: {background: 'muted', foreground: 'secondaryText'},
   badge: {background: 'badge', foreground: 'badgeText'},
   header: {background: 'headerControl', foreground: 'onPrimary'},

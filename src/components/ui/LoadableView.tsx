@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Skeleton} from './Skeleton';
+import {Skeleton, type SkeletonVariant} from './Skeleton';
 import {StateMessage} from './StateMessage';
 
 /** The part of an RTK Query result that screens use. */
@@ -9,7 +9,12 @@ export interface Loadable<Data> {
   refetch(): unknown;
 }
 
-interface LoadableViewProps<Data> {
+interface LoadableFallbackProps {
+  loadable: Loadable<unknown>;
+  skeleton?: SkeletonVariant;
+}
+
+interface LoadableViewProps<Data> extends LoadableFallbackProps {
   loadable: Loadable<Data>;
   children(data: Data): ReactNode;
 }
@@ -17,11 +22,10 @@ interface LoadableViewProps<Data> {
 /** The error or loading state of a database read. */
 export function LoadableFallback({
   loadable,
-}: {
-  loadable: Loadable<unknown>;
-}): ReactElement {
+  skeleton,
+}: LoadableFallbackProps): ReactElement {
   if (!loadable.isError) {
-    return <Skeleton />;
+    return <Skeleton variant={skeleton} />;
   }
   return (
     <StateMessage
@@ -36,10 +40,11 @@ export function LoadableFallback({
 
 export function LoadableView<Data>({
   loadable,
+  skeleton,
   children,
 }: LoadableViewProps<Data>): ReactNode {
   if (loadable.isError || loadable.data === undefined) {
-    return <LoadableFallback loadable={loadable} />;
+    return <LoadableFallback loadable={loadable} skeleton={skeleton} />;
   }
   return children(loadable.data);
 }

@@ -1,5 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {formatAmount} from '../../domain/money/formatAmount';
 import {sumBy} from '../../domain/sumBy';
@@ -13,12 +18,25 @@ export interface Stat {
   liveValue?: ReactNode;
 }
 
-/** The most characters that three columns hold on a 375 pt screen. */
+/** The most characters that the columns hold on a 375 pt screen. */
 const MAX_ROW_LENGTH = 28;
-const COLUMN_ALIGNMENTS = ['flex-start', 'center', 'flex-end'] as const;
 
-/** Three labelled amounts in a HeaderCard: side by side, or stacked when long. */
-export function StatRow({stats}: {stats: [Stat, Stat, Stat]}): ReactElement {
+function getColumnAlignment(
+  index: number,
+  columnCount: number,
+): ViewStyle['alignItems'] {
+  if (index === 0) {
+    return 'flex-start';
+  }
+  return index === columnCount - 1 ? 'flex-end' : 'center';
+}
+
+interface StatRowProps {
+  stats: [Stat, Stat] | [Stat, Stat, Stat];
+}
+
+/** Labelled amounts in a HeaderCard: side by side, or stacked when long. */
+export function StatRow({stats}: StatRowProps): ReactElement {
   const format = useAmountFormat();
   const {fontScale} = useWindowDimensions();
   const texts = stats.map(stat => formatAmount(stat.amountMinor, format));
@@ -33,7 +51,9 @@ export function StatRow({stats}: {stats: [Stat, Stat, Stat]}): ReactElement {
           role="group"
           aria-label={`${label} ${texts[index]}`}
           style={
-            isStacked ? styles.row : {alignItems: COLUMN_ALIGNMENTS[index]}
+            isStacked
+              ? styles.row
+              : {alignItems: getColumnAlignment(index, stats.length)}
           }>
           <Text variant="caption" color="headerLabel" isCompact>
             {label}

@@ -30,6 +30,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={
         isCompact ? maxFontScale.compact : maxFontScale.body
       }

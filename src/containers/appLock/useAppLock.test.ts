@@ -20,7 +20,7 @@ import {
 const PROMPT_DURATION_MS = 5000;
 const LOCK_SCREEN_TEXTS = [
   'Greenby is locked',
-  'Your iPhone’s passcode always works.',
+  'You can also use your passcode.',
   'Unlock',
 ];
 

@@ -49,9 +49,25 @@ describe('the Backup screen', () => {
   it('lists another phone’s file with its date, kind, size and upload state', async () => {
     await renderBackupScreen();
 
-    expect(screen.getByText('15 Jan, 18:00')).toBeOnTheScreen();
-    expect(screen.getByText('Manual · 1 KB')).toBeOnTheScreen();
-    expect(screen.getByText('In iCloud')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('15 Jan, 18:00, Manual · 1 KB, In iCloud'),
+    ).toBeOnTheScreen();
+  });
+
+  it('dates another phone’s backup without calling this iPhone safe', async () => {
+    await renderBackupScreen();
+
+    expect(
+      screen.getByLabelText(
+        'Last backup: 15 Jan, 18:00. This iPhone isn’t backed up yet',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not report a missing backup before iCloud answers', async () => {
+    await renderBackupScreen({faults: ['iCloudTimeout']});
+
+    expect(screen.getByLabelText(/^Last backup: Checking…/)).toBeOnTheScreen();
   });
 
   it('lists the files on Retry after signing in', async () => {
@@ -60,7 +76,7 @@ describe('the Backup screen', () => {
 
     await pressButton('Retry');
 
-    expect(screen.getByText('15 Jan, 18:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^15 Jan, 18:00/)).toBeOnTheScreen();
   });
 
   it('keeps automatic backup on when the switch cannot be saved', async () => {

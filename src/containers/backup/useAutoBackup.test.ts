@@ -116,7 +116,7 @@ describe('the automatic backup', () => {
   });
 
   it.each<[Fault, RegExp]>([
-    ['offline', /automatic backup didn’t finish. You’re offline/],
+    ['offline', /^Today’s automatic backup didn’t finish\.$/],
     ['iCloudFull', /^iCloud is full/],
   ])('reports %s on the Backup screen', async (fault, expectedText) => {
     await renderProApp({faults: [fault]});

@@ -41,7 +41,7 @@ async function restoreBackup() {
 
 async function undoRestore() {
   await pressButton('Undo restore');
-  await pressButton('Replace and undo');
+  await pressButton('Bring back earlier data');
 }
 
 async function listEntryIds({repositories}: TestDevice) {

@@ -104,7 +104,7 @@ describe('Calendar totals', () => {
     await pressButton('Previous month');
 
     expect(
-      screen.getByText('Your days count from 1 January 2027.'),
+      screen.getByText('Your records start on 1 January 2027.'),
     ).toBeOnTheScreen();
   });
 

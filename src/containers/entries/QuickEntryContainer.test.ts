@@ -35,6 +35,13 @@ describe('typing an amount', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('shows the current balance and no outcome at zero', async () => {
+    await typeExpense('');
+
+    expect(screen.getByText(/^Balance now \+\$100\.0/)).toBeOnTheScreen();
+    expect(screen.queryByText('Still green')).toBeNull();
+  });
+
   it('leaves Save disabled at zero', async () => {
     await typeExpense('0.0');
 

@@ -38,7 +38,7 @@ describe('prices', () => {
 
     await advanceTime(BILLING_TIMEOUT_MS);
 
-    expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
+    expect(screen.getByText(/isn’t answering/)).toBeOnTheScreen();
     expect(queryButton('Retry')).toBeEnabled();
   });
 
@@ -46,7 +46,7 @@ describe('prices', () => {
     ['offline', /You’re offline/],
     ['storeRefused', /couldn’t complete the request/],
     ['paymentsRestricted', /Purchases are turned off/],
-    ['productMissing', /isn’t offering every membership/],
+    ['productMissing', /Some memberships aren’t available/],
   ] as const)(
     'are replaced by an explanation on the fault %s',
     async (fault, expectedMessage) => {
@@ -250,7 +250,7 @@ describe('Restore purchases', () => {
     await pressButton('Restore purchases');
     await advanceTime(INTERACTIVE_BILLING_TIMEOUT_MS);
 
-    expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
+    expect(screen.getByText(/isn’t answering/)).toBeOnTheScreen();
   });
 });
 
@@ -266,7 +266,7 @@ describe('the upgrade product without Plus', () => {
   it('is explained in place of the offer of Pro', async () => {
     await openAfterPlusRefund();
 
-    expect(screen.getByText(/Buy Plus and Pro comes back/)).toBeOnTheScreen();
+    expect(screen.getByText(/Buy Plus to get Pro back/)).toBeOnTheScreen();
     expect(queryButton(BUY_PRO)).toBeNull();
   });
 

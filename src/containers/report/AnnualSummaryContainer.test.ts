@@ -29,11 +29,11 @@ async function openYear2027() {
 
 describe('Annual Summary', () => {
   it.each([
-    'Income, $40,000.00',
+    'Income $40,000.00',
     'Green days, 363',
     'Red days, 2',
     'Best month, June, +$6,958.90',
-    'Travel, $7,500.00, 75%',
+    'Travel, $7,500.00, 75.0%',
   ])('shows "%s"', async label => {
     await openYear2027();
 

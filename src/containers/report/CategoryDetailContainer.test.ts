@@ -65,6 +65,12 @@ describe('Category Detail', () => {
     ).toBeOnTheScreen();
   });
 
+  it('titles a row with its note', async () => {
+    await openHomeCategory();
+
+    expect(screen.getByText('Plant')).toBeOnTheScreen();
+  });
+
   it('lists only the category’s entries, newest first', async () => {
     await openHomeCategory();
 

@@ -42,7 +42,10 @@ export function CategoryDetailContainer({
   const category = findCategory(useCategories(), route.params.categoryId);
   return (
     category && (
-      <InsightsGate title={category.name}>
+      <InsightsGate
+        title={category.name}
+        subtitle="Category trend"
+        topic="categoryTrend">
         <UnlockedCategoryDetail category={category} />
       </InsightsGate>
     )

@@ -58,7 +58,7 @@ describe('Insights', () => {
     await openInsights({entries: [buildEntry({amountMinor: 4500})]});
 
     expect(
-      screen.getByRole('button', {name: 'Food, $45.00, 100%'}),
+      screen.getByRole('button', {name: 'Food, $45.00, 100.0%'}),
     ).toBeOnTheScreen();
   });
 

@@ -1,15 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import type {InsightsTopic} from '../../components/insights/LockedInsights';
 import {LockedInsightsScreen} from '../../screens/report/LockedInsightsScreen';
 import {useHasFeature} from '../../store/hooks';
 
 interface InsightsGateProps {
   title: string;
+  subtitle?: string;
+  topic: InsightsTopic;
   children: ReactNode;
 }
 
 /** Mounts children, and so runs their queries, only while the tier has insights. */
-export function InsightsGate({title, children}: InsightsGateProps): ReactNode {
+export function InsightsGate({
+  children,
+  ...screenProps
+}: InsightsGateProps): ReactNode {
   const navigation = useNavigation();
   const hasInsights = useHasFeature('insights');
   if (hasInsights) {
@@ -17,7 +23,7 @@ export function InsightsGate({title, children}: InsightsGateProps): ReactNode {
   }
   return (
     <LockedInsightsScreen
-      title={title}
+      {...screenProps}
       onUnlock={() => navigation.navigate('Membership', {feature: 'insights'})}
       onBack={navigation.goBack}
     />

@@ -80,7 +80,9 @@ describe('Monthly Report', () => {
     await selectOption('February 2027');
 
     expect(
-      screen.getByText(/payslip: \$2,761\.64 is 28 days at about \$98\.63/),
+      screen.getByText(
+        'Pay counts day by day (28 days at about $98.63), so it can differ from your payslip.',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -18,7 +18,7 @@ function UnlockedTimeline(): ReactElement {
 
 export function TimelineContainer(): ReactElement {
   return (
-    <InsightsGate title="Timeline">
+    <InsightsGate title="Timeline" topic="timeline">
       <UnlockedTimeline />
     </InsightsGate>
   );

@@ -1,5 +1,9 @@
 import {buildAmountFormat} from '../../../test/regions';
-import {formatCompactAmount, formatPercent} from './formatNumber';
+import {
+  formatCompactAmount,
+  formatFixedPercent,
+  formatPercent,
+} from './formatNumber';
 
 const format = buildAmountFormat('USD');
 
@@ -27,5 +31,15 @@ describe('formatPercent', () => {
     [null, '—'],
   ])('formats %s as %s', (ratio, expectedText) => {
     expect(formatPercent(ratio, format)).toBe(expectedText);
+  });
+});
+
+describe('formatFixedPercent', () => {
+  it.each([
+    [0.3079, '30.8%'],
+    [0.17, '17.0%'],
+    [1, '100.0%'],
+  ])('formats %s as %s', (ratio, expectedText) => {
+    expect(formatFixedPercent(ratio, format)).toBe(expectedText);
   });
 });

@@ -51,3 +51,11 @@ export function formatPercent(
       : abbreviateNumber(percent, format.decimalSeparator);
   return `${sign}${digits}%`;
 }
+
+/** Returns "17.0%" for a ratio of 0.17, so that a column of shares lines up. */
+export function formatFixedPercent(
+  ratio: number,
+  format: AmountFormat,
+): string {
+  return `${(ratio * 100).toFixed(1).replace('.', format.decimalSeparator)}%`;
+}

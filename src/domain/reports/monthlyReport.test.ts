@@ -76,27 +76,23 @@ describe('createMonthlyReport', () => {
 
 describe('describeEarnings', () => {
   it.each([
-    ['one rate', [salary], '$2,761.64 is 28 days at about $98.63.'],
-    [
-      'a raise',
-      [raisedSalary],
-      '$3,037.81 is 28 days averaging about $108.49.',
-    ],
-    ['work days', [weekdayPay], '$2,000.00 is 20 paid days at about $100.00.'],
+    ['one rate', [salary], '(28 days at about $98.63)'],
+    ['a raise', [raisedSalary], '(28 days averaging about $108.49)'],
+    ['work days', [weekdayPay], '(20 paid days at about $100.00)'],
     [
       'two schedules',
       [salary, weekdayPay],
-      '$4,761.64 is 28 days averaging about $170.06.',
+      '(28 days averaging about $170.06)',
     ],
     [
       'a start on the last day',
       [buildIncomeSource({...SALARY_TERMS, startDate: '2027-02-28'})],
-      '$98.63 is 1 day at about $98.63.',
+      '(1 day at about $98.63)',
     ],
     [
       'a pause',
       [buildIncomeSource({...SALARY_TERMS, endDate: '2027-02-11'})],
-      '$986.30 is 10 paid days at about $98.63.',
+      '(10 paid days at about $98.63)',
     ],
   ])('explains a month with %s', async (_name, incomeSources, expectedText) => {
     const report = await readFebruary({incomeSources});
@@ -108,7 +104,7 @@ describe('describeEarnings', () => {
     const report = await readFebruary({incomeSources: [salary]}, '2027-02-10');
 
     expect(describeEarnings(report, format)).toContain(
-      '$986.30 so far is 10 days at about $98.63.',
+      '(10 days at about $98.63)',
     );
   });
 

@@ -42,6 +42,5 @@ export function describeEarnings(
     earningDays.length < trackedDays.length ? 'paid day' : 'day',
   );
   const rateText = `${hasOneRate ? 'at' : 'averaging'} about ${formatAmount(report.earnedMinor / earningDays.length, format)}`;
-  const totalText = `${formatAmount(report.earnedMinor, format)}${report.isInProgress ? ' so far' : ''}`;
-  return `Pay is counted day by day, so it can differ from your payslip: ${totalText} is ${dayCountText} ${rateText}.`;
+  return `Pay counts day by day (${dayCountText} ${rateText}), so it can differ from your payslip.`;
 }

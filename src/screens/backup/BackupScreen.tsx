@@ -60,16 +60,30 @@ export function BackupScreen({
   onDelete,
   onBack,
 }: BackupScreenProps): ReactElement {
+  const isWarningInList =
+    warningCode !== null && warningCode === listing.errorCode;
+
+  function retryListing(): void {
+    listing.refetch();
+    if (isWarningInList) {
+      onRetryWarning();
+    }
+  }
+
   return (
     <Screen
       title="iCloud backup"
       onBack={onBack}
       headerContent={
-        <LastBackupCard lastBackupAt={lastBackupAt} files={listing.files} />
+        <LastBackupCard lastBackupAt={lastBackupAt} listing={listing} />
       }>
       <ScrollBody>
         {warningCode !== null && (
-          <BackupWarning errorCode={warningCode} onRetry={onRetryWarning} />
+          <BackupWarning
+            errorCode={warningCode}
+            isBrief={isWarningInList}
+            onRetry={onRetryWarning}
+          />
         )}
         {progressPercent === null ? (
           <Button label="Back up now" icon="upload-cloud" onPress={onBackUp} />
@@ -98,7 +112,7 @@ export function BackupScreen({
         </ListGroup>
         <BackupFileList
           title="Your backups"
-          listing={listing}
+          listing={{...listing, refetch: retryListing}}
           emptyState={{
             title: 'No backups yet',
             message:

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {BackupIllustration} from '../../components/backup/BackupIllustration';
 import {UndoRestoreRow} from '../../components/backup/UndoRestoreRow';
 import {LockedFeature} from '../../components/membership/LockedFeature';
 import {ListGroup} from '../../components/ui/ListGroup';
@@ -40,8 +41,9 @@ export function LockedBackupScreen({
           title="Keep your history safe"
           message="Back up to iCloud, so a lost iPhone doesn’t take your green days with it."
           benefits={BENEFITS}
-          onUnlock={onUnlock}
-        />
+          onUnlock={onUnlock}>
+          <BackupIllustration />
+        </LockedFeature>
       </ScrollBody>
     </Screen>
   );

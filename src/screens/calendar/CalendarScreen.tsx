@@ -19,11 +19,10 @@ import {Screen} from '../../components/ui/Screen';
 import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {describeDayCounts} from '../../domain/calendar/describeDays';
-import {formatEntryCount} from '../../domain/text';
 import {getYearMonth, type LocalDate} from '../../domain/dates/localDate';
 import {summarizeDays} from '../../domain/reports/daySummary';
 import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
-import {formatCount} from '../../domain/text';
+import {formatCount, formatEntryCount} from '../../domain/text';
 import {spacing} from '../../styles/layout';
 
 interface CalendarScreenProps {
@@ -98,7 +97,7 @@ export function CalendarScreen({
   return (
     <Screen {...header}>
       <ScrollBody>
-        <LoadableView loadable={ledger}>
+        <LoadableView loadable={ledger} skeleton="month">
           {monthLedger => (
             <>
               <Card style={styles.monthCard}>

@@ -66,7 +66,7 @@ export function DayDetailScreen({
         {...header}
         headerContent={!ledger.isError && <DayBalanceCardSkeleton />}>
         <ScrollBody>
-          <LoadableFallback loadable={ledger} />
+          <LoadableFallback loadable={ledger} skeleton="rows" />
         </ScrollBody>
       </Screen>
     );

@@ -59,7 +59,7 @@ export function CsvExportScreen({
           today={today}
           onChange={onChangePeriod}
         />
-        <LoadableView loadable={totals}>
+        <LoadableView loadable={totals} skeleton="card">
           {data =>
             data.entryCount === 0 ? (
               <StateMessage

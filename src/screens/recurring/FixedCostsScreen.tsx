@@ -5,6 +5,7 @@ import {
   RecurringItemList,
   type RecurringListProps,
 } from '../../components/recurring/RecurringItemList';
+import {Button} from '../../components/ui/Button';
 import {Screen} from '../../components/ui/Screen';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {getDayRange} from '../../domain/dates/localDate';
@@ -29,7 +30,12 @@ export function FixedCostsScreen({
   ...listProps
 }: FixedCostsScreenProps): ReactElement {
   const format = useAmountFormat();
-  const {items, today} = listProps;
+  const {items, today, onAdd} = listProps;
+  const addAction = {
+    label: 'Add a fixed cost',
+    icon: 'plus',
+    onPress: onAdd,
+  } as const;
   const dailyMinor = sumBy(items.data ?? [], fixedCost =>
     calculateFixedCostShare(fixedCost, getDayRange(today)),
   );
@@ -37,15 +43,16 @@ export function FixedCostsScreen({
     <Screen
       title="Fixed costs"
       onBack={onBack}
+      footer={Boolean(items.data?.length) && <Button {...addAction} />}
       headerContent={items.data && <AverageRateCard dailyMinor={dailyMinor} />}>
       <RecurringItemList
         {...listProps}
-        addLabel="Add a fixed cost"
+        addAction={addAction}
         emptyState={{
           icon: 'repeat',
           title: 'Spread out the big bills',
           message:
-            'Add rent or a subscription once. Each day carries its share, so you don’t enter the payments.',
+            'Add rent or a subscription once. No need to enter each payment.',
         }}
         renderIcon={({categoryId}) => {
           const category = findCategory(categories, categoryId);

@@ -4,6 +4,7 @@ import {
   RecurringItemList,
   type RecurringListProps,
 } from '../../components/recurring/RecurringItemList';
+import {Button} from '../../components/ui/Button';
 import {IconCircle} from '../../components/ui/IconCircle';
 import {Screen} from '../../components/ui/Screen';
 import {useRegion} from '../../contexts/FormatContext';
@@ -26,7 +27,12 @@ export function IncomeSourcesScreen({
   ...listProps
 }: IncomeSourcesScreenProps): ReactElement {
   const region = useRegion();
-  const {items, today} = listProps;
+  const {items, today, onAdd} = listProps;
+  const addAction = {
+    label: 'Add income',
+    icon: 'plus',
+    onPress: onAdd,
+  } as const;
   const dailyMinor = sumBy(
     listPeriodsOn(items.data ?? [], today),
     calculateAverageDailyAmount,
@@ -35,10 +41,11 @@ export function IncomeSourcesScreen({
     <Screen
       title="Income sources"
       onBack={onBack}
+      footer={Boolean(items.data?.length) && <Button {...addAction} />}
       headerContent={items.data && <AverageRateCard dailyMinor={dailyMinor} />}>
       <RecurringItemList
         {...listProps}
-        addLabel="Add income"
+        addAction={addAction}
         emptyState={{
           icon: 'briefcase',
           title: 'No income yet',

@@ -47,6 +47,7 @@ export function CategoryDetailScreen({
       {trend.data && !trend.isError ? (
         <PagedEntryList
           pagedEntries={pagedEntries}
+          prefersNoteTitles
           header={
             <View style={styles.header}>
               <CategoryTrendCard trend={trend.data} {...cardProps} />
