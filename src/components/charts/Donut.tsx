@@ -14,7 +14,8 @@ import {AmountText} from '../ui/AmountText';
 import {Text} from '../ui/Text';
 import {calculateDonutSectors} from './donutLayout';
 
-const RING_WIDTH = 15;
+const RING_WIDTH = 12;
+const CENTER_PADDING = 10;
 const SELECTION_GROWTH = 3;
 const FULL_TURN = 2 * Math.PI;
 
@@ -116,7 +117,7 @@ export function Donut({slices, caption, size = 132}: DonutProps): ReactElement {
 const styles = StyleSheet.create({
   center: {
     position: 'absolute',
-    inset: SELECTION_GROWTH + RING_WIDTH + 11,
+    inset: SELECTION_GROWTH + RING_WIDTH + CENTER_PADDING,
     justifyContent: 'center',
   },
 });
