@@ -18,6 +18,15 @@ test('the balance figure advances without input', async ({page}) => {
   await expect(balance).not.toHaveText(initialText);
 });
 
+test('a double tap on a category types no digit', async ({page}) => {
+  await openApp(page, {scenario: 'deficit', now});
+  await pressButton(page, 'Add entry');
+
+  await page.getByRole('button', {name: 'Bills'}).dblclick();
+
+  await expect(page.getByLabel('Amount, $0')).toBeVisible();
+});
+
 test('income and an expense entered on a fresh install survive a reload', async ({
   page,
 }) => {

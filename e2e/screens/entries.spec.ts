@@ -48,6 +48,7 @@ captureState('entry-detail', {
 captureState('entry-discard', {
   async reachState(page) {
     await typeExpenseAndPress('Back')(page);
-    await pressButton(page, 'Close');
+    // Close takes the place of Back, so a quick click would count as a double tap.
+    await page.getByRole('button', {name: 'Close'}).press('Enter');
   },
 });

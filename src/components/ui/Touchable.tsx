@@ -1,5 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -8,6 +9,7 @@ import {
 } from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import type {HapticIntent} from '../../services/haptics/haptics';
+import {recordTouch} from './doubleTapGuard';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -32,14 +34,27 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const {haptics} = useServices();
+  const isStrayTouch = useRef(false);
+
+  function startPress({nativeEvent}: GestureResponderEvent): void {
+    const {pageX, pageY, timestamp: timeMs} = nativeEvent;
+    isStrayTouch.current = recordTouch({label, pageX, pageY, timeMs}).isStray;
+  }
+
+  function finishPress(): void {
+    if (!isStrayTouch.current) {
+      haptics.playHaptic(haptic);
+      onPress();
+    }
+    isStrayTouch.current = false;
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => {
-        haptics.playHaptic(haptic);
-        onPress();
-      }}
+      onPressIn={startPress}
+      onPress={finishPress}
       style={({pressed}) => [style, pressed && pressedStyle]}
       {...props}
     />
