@@ -41,7 +41,7 @@ export function WindowField(): ReactElement {
       error={fieldState.error?.message}
       hint={
         hasWorkHours && end.value < start.value
-          ? 'These hours run past midnight.'
+          ? 'These hours cross midnight. Each work day counts its own early morning and late evening.'
           : undefined
       }>
       <SegmentedControl

@@ -49,7 +49,7 @@ export function MonthlyReportContent({
         {report.fixedCostMinor > 0 && (
           <CardFootnote
             icon="repeat"
-            text={`Includes ${formatAmount(report.fixedCostMinor, format)} of fixed costs.`}
+            text={`Includes ${formatAmount(report.fixedCostMinor, format)} of fixed costs, spread by day.`}
           />
         )}
       </Card>

@@ -34,7 +34,7 @@ export function SearchResults({
           icon="search"
           tone="neutral"
           title={NO_MATCHES_TITLE}
-          message="Check the spelling, or try fewer words."
+          message="Try fewer words. Search covers entries, not income sources or fixed costs."
           secondaryAction={{label: 'Try another search', onPress: onClearQuery}}
         />
       }

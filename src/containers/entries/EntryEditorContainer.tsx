@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {useServices} from '../../contexts/ServicesContext';
+import {formatDate} from '../../domain/dates/formatDate';
 import {findCategory} from '../../domain/entries/category';
 import type {EntryChange} from '../../domain/entries/entry';
 import {
@@ -72,9 +73,13 @@ export function EntryEditorContainer({
     const amountMinor = getDraftAmount(draft, format);
     if (category && amountMinor !== null) {
       const entry = convertDraftToEntry(draft, {category, amountMinor}, clock);
+      const daySuffix =
+        entry.localDate === now.localDate
+          ? ''
+          : ` on ${formatDate(entry.localDate, 'shortDayMonth')}`;
       submitChange(
         {savedEntries: [entry], deletedIds: []},
-        `${category.name} saved`,
+        `${category.name} saved${daySuffix}`,
       );
     }
   }

@@ -10,6 +10,7 @@ import {OnboardingIncomeScreen} from '../../screens/onboarding/OnboardingIncomeS
 import {useToday} from '../../store/hooks';
 import {useCompleteOnboardingMutation} from '../../store/settingsApi';
 import {useRecurringForm} from '../recurring/useRecurringForm';
+import {useDiscardGuard} from '../shared/useDiscardGuard';
 import {useFailureToast} from '../shared/useFailureToast';
 
 export function OnboardingIncomeContainer({
@@ -28,6 +29,7 @@ export function OnboardingIncomeContainer({
     parseTerms: parseIncomeTerms,
     saveItem: source => completeOnboarding(source).unwrap(),
   });
+  const {discardDialog} = useDiscardGuard(form.formState.isDirty);
 
   return (
     <FormProvider {...form}>
@@ -38,6 +40,7 @@ export function OnboardingIncomeContainer({
         onSkip={() => reportFailure(completeOnboarding(null))}
         onBack={navigation.goBack}
       />
+      {discardDialog}
     </FormProvider>
   );
 }

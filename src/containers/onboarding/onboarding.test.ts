@@ -42,6 +42,15 @@ describe('onboarding', () => {
     expect(screen.getByRole('button', {name: 'Add income'})).toBeOnTheScreen();
   });
 
+  it('asks before Back drops a typed amount', async () => {
+    await openIncomeStep();
+    await fillField('Take-home amount', '3000');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('does not return after Skip and a restart', async () => {
     const device = await openIncomeStep();
     await pressButton('Skip');

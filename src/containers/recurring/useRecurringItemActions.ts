@@ -6,7 +6,8 @@ import {
   resumePeriods,
 } from '../../domain/recurring/periods';
 import type {RecurringItem} from '../../domain/recurring/recurringItem';
-import {useToday} from '../../store/hooks';
+import {useAppDispatch, useToday} from '../../store/hooks';
+import {showToast} from '../../store/toastSlice';
 import {useFailureToast} from '../shared/useFailureToast';
 
 type Mutation<Arg> = (arg: Arg) => Promise<{error?: unknown}>;
@@ -18,6 +19,7 @@ export function useRecurringItemActions<Item extends RecurringItem>(
   RecurringListProps<Item>,
   'today' | 'onPause' | 'onResume' | 'onCancelChange' | 'onDelete'
 > {
+  const dispatch = useAppDispatch();
   const today = useToday();
   const {clock} = useServices();
   const reportFailure = useFailureToast();
@@ -28,7 +30,11 @@ export function useRecurringItemActions<Item extends RecurringItem>(
 
   return {
     today,
-    onPause: item => reportFailure(saveItem(pauseItem(item))),
+    async onPause(item) {
+      if (await reportFailure(saveItem(pauseItem(item)))) {
+        dispatch(showToast({message: 'Paused from the start of today'}));
+      }
+    },
     onResume: item =>
       reportFailure(
         saveItem({...item, periods: resumePeriods(item.periods, today)}),

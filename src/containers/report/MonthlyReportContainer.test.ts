@@ -90,7 +90,7 @@ describe('Monthly Report', () => {
     await openReport({ledger: {fixedCosts: [buildFixedCost()]}});
 
     expect(
-      screen.getByText('Includes $1,260.00 of fixed costs.'),
+      screen.getByText('Includes $1,260.00 of fixed costs, spread by day.'),
     ).toBeOnTheScreen();
   });
 
