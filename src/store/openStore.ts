@@ -32,10 +32,15 @@ export async function openStore(services: Services): Promise<AppStore> {
   try {
     const context = {database: await openDatabase(connection), services};
     const store = createAppStore(context, await loadSession(context));
-    // This subscription is never released, so categories are always cached.
-    await store
-      .dispatch(categoriesApi.endpoints.getCategories.initiate())
-      .unwrap();
+    const categories = await context.database.runTransaction(repositories =>
+      repositories.categories.listAll(),
+    );
+    // Filling the cache directly costs less than running the query.
+    store.dispatch(
+      categoriesApi.util.upsertQueryEntries([
+        {endpointName: 'getCategories', arg: undefined, value: categories},
+      ]),
+    );
     return store;
   } catch (error) {
     connection.close();

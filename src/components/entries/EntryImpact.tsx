@@ -37,12 +37,12 @@ export function EntryImpact({
 }: EntryImpactProps): ReactElement {
   const styles = useStyles();
   const {isMasked} = useAmountFormat();
-  const {liveDay, entries, todayLedger} = homeSummary;
+  const {liveDay, todayLedger} = homeSummary;
   const {localDate} = getDraftDateTime(draft, now);
-  const storedEntry = entries.find(entry => entry.id === draft.id);
-  const dayBefore = storedEntry
-    ? removeEntryFromDay(liveDay, storedEntry)
-    : liveDay;
+  const dayBefore =
+    draft.original?.localDate === todayLedger.today
+      ? removeEntryFromDay(liveDay, draft.original)
+      : liveDay;
   const hasAmount = amount.amountMinor > 0;
   // Beside the typed amount, the earning time would reveal a hidden wage.
   const earningTime =

@@ -7,8 +7,6 @@ import {spacing} from '../../styles/layout';
 import {EntryChip} from './EntryChip';
 import type {HomeActions} from './homeActions';
 
-const MAX_CHIP_COUNT = 6;
-
 interface EntryChipsProps {
   summary: HomeSummary;
   actions: HomeActions;
@@ -19,15 +17,17 @@ export function EntryChips({
   summary,
   actions,
 }: EntryChipsProps): ReactElement | null {
-  const {entries, fixedCostMinor, todayLedger} = summary;
-  const [initialIds] = useState(() => new Set(entries.map(entry => entry.id)));
-  if (entries.length === 0 && fixedCostMinor === 0) {
+  const {latestEntries, entryCount, fixedCostMinor, todayLedger} = summary;
+  const [initialIds] = useState(
+    () => new Set(latestEntries.map(entry => entry.id)),
+  );
+  if (entryCount === 0 && fixedCostMinor === 0) {
     return null;
   }
 
   return (
     <View style={styles.chips}>
-      {entries.slice(0, MAX_CHIP_COUNT).map(entry => {
+      {latestEntries.map(entry => {
         const category = findCategory(todayLedger.categories, entry.categoryId);
         return (
           category && (
@@ -50,10 +50,10 @@ export function EntryChips({
           onPress={actions.onOpenFixedCosts}
         />
       )}
-      {entries.length > MAX_CHIP_COUNT && (
+      {entryCount > latestEntries.length && (
         <EntryChip
           icon="list-outline"
-          name={`${entries.length - MAX_CHIP_COUNT} more`}
+          name={`${entryCount - latestEntries.length} more`}
           onPress={() => actions.onOpenDay(todayLedger.today)}
         />
       )}

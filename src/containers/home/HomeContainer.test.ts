@@ -126,6 +126,14 @@ describe('Home', () => {
     ).toBeOnTheScreen();
   });
 
+  it('links to the entries beyond the six newest', async () => {
+    await renderApp({
+      ledger: {entries: Array.from({length: 8}, () => buildEntry())},
+    });
+
+    expect(screen.getByRole('button', {name: '2 more'})).toBeOnTheScreen();
+  });
+
   it('counts earnings so far in the mix', async () => {
     await renderApp({ledger: deficitLedger});
 

@@ -2,6 +2,7 @@ import {getDayRange, type LocalDate} from '../../domain/dates/localDate';
 import {
   getHomeRange,
   type HomeSummary,
+  LATEST_ENTRY_COUNT,
   RANKED_ENTRY_COUNT,
   summarizeHome,
 } from '../../domain/reports/homeSummary';
@@ -16,7 +17,11 @@ export async function readHomeSummary(
   const todayRange = getDayRange(today);
   return summarizeHome({
     todayLedger: await readLedgerAggregate(repositories, todayRange, today),
-    entries: await entries.listMatching({range: todayRange}),
+    latestEntries: await entries.listPage(
+      {range: todayRange},
+      null,
+      LATEST_ENTRY_COUNT,
+    ),
     totalsByDate: await entryTotals.sumByDate({range: getHomeRange(today)}),
     entryCountsByCategoryId:
       await entryTotals.countLatestByCategory(RANKED_ENTRY_COUNT),

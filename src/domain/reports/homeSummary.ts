@@ -20,6 +20,7 @@ import {calculateMonthOutlook, type MonthOutlook} from './monthOutlook';
 import {calculateTotals} from './totals';
 
 const TREND_DAY_COUNT = 7;
+export const LATEST_ENTRY_COUNT = 6;
 /** The most used categories are ranked over this many of the latest entries. */
 export const RANKED_ENTRY_COUNT = 100;
 const FREQUENT_CATEGORY_COUNT = 5;
@@ -27,8 +28,9 @@ const FREQUENT_CATEGORY_COUNT = 5;
 export interface HomeSummary {
   todayLedger: LedgerAggregate;
   liveDay: LiveDay;
-  /** Today's entries, newest first. */
-  entries: Entry[];
+  /** Up to LATEST_ENTRY_COUNT of today's entries, newest first. */
+  latestEntries: Entry[];
+  entryCount: number;
   /** Today's share of all fixed costs. */
   fixedCostMinor: number;
   frequentCategories: Category[];
@@ -37,7 +39,7 @@ export interface HomeSummary {
   outlook: MonthOutlook;
 }
 
-interface HomeInput extends Pick<HomeSummary, 'todayLedger' | 'entries'> {
+interface HomeInput extends Pick<HomeSummary, 'todayLedger' | 'latestEntries'> {
   /** Covers getHomeRange(today). */
   totalsByDate: LedgerAggregate['totalsByDate'];
   entryCountsByCategoryId: Record<string, number>;
@@ -69,8 +71,9 @@ function listFrequentCategories({
 }
 
 export function summarizeHome(input: HomeInput): HomeSummary {
-  const {todayLedger, entries, totalsByDate} = input;
+  const {todayLedger, latestEntries, totalsByDate} = input;
   const {today} = todayLedger;
+  const {entryCount, fixedCostMinor} = summarizeDay(todayLedger, today);
   const recentLedger = {
     ...todayLedger,
     range: getHomeRange(today),
@@ -80,8 +83,9 @@ export function summarizeHome(input: HomeInput): HomeSummary {
   return {
     todayLedger,
     liveDay: createLiveDay(todayLedger),
-    entries,
-    fixedCostMinor: summarizeDay(todayLedger, today).fixedCostMinor,
+    latestEntries,
+    entryCount,
+    fixedCostMinor,
     frequentCategories: listFrequentCategories(input),
     trendDays: summarizeDays(recentLedger, trendRange),
     trendBalanceMinor: calculateTotals(recentLedger, trendRange).balanceMinor,

@@ -43,7 +43,7 @@ export async function readFigures(
       liveBalanceMills:
         calculateLiveBalance(home.liveDay, msOfDay).balanceMinor *
         millsPerMinor,
-      entryCount: home.entries.length,
+      entryCount: home.entryCount,
       trendDays: home.trendDays.map(convertTotals),
       trendBalanceMills: home.trendBalanceMinor * millsPerMinor,
       monthSpentMills: home.outlook.spentMinor * millsPerMinor,
