@@ -8,7 +8,7 @@ import {useGetAuthenticationMethodQuery} from '../../store/appLockApi';
 import {useAppDispatch, usePreference} from '../../store/hooks';
 import {useUpdatePreferencesMutation} from '../../store/settingsApi';
 import {showToast} from '../../store/toastSlice';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 
 export function useAppLockSetting(): AppLockRowProps {
   const dispatch = useAppDispatch();

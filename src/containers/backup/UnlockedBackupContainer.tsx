@@ -10,7 +10,7 @@ import {
   useHasFeature,
   useSetting,
 } from '../../store/hooks';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 import {DeleteBackupContainer} from './DeleteBackupContainer';
 import {useBackupListing} from './useBackupListing';
 import {useHasAutoBackupFailed} from './useHasAutoBackupFailed';

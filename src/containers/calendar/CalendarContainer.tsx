@@ -9,8 +9,8 @@ import {
 import {CalendarScreen} from '../../screens/calendar/CalendarScreen';
 import {useGetLastEntryDateQuery} from '../../store/calendarApi';
 import {useToday} from '../../store/hooks';
-import {combineFailures} from '../shared/combineFailures';
-import {useLedgerAggregate} from '../shared/useLedgerAggregate';
+import {combineFailures} from '../common/combineFailures';
+import {useLedgerAggregate} from '../common/useLedgerAggregate';
 import {useDaySelection} from './useDaySelection';
 
 export function CalendarContainer(): ReactElement {

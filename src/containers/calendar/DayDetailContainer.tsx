@@ -3,8 +3,8 @@ import {getDayRange} from '../../domain/dates/localDate';
 import type {RootScreenProps} from '../../navigation/routes';
 import {DayDetailScreen} from '../../screens/calendar/DayDetailScreen';
 import {usePagedEntries} from '../entries/usePagedEntries';
-import {combineFailures} from '../shared/combineFailures';
-import {useLedgerAggregate} from '../shared/useLedgerAggregate';
+import {combineFailures} from '../common/combineFailures';
+import {useLedgerAggregate} from '../common/useLedgerAggregate';
 
 export function DayDetailContainer({
   navigation,

@@ -6,7 +6,7 @@ import {
   useRestoreCategoryMutation,
 } from '../../store/categoriesApi';
 import {useCategories} from '../../store/hooks';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 
 export function CategoriesContainer({
   navigation,

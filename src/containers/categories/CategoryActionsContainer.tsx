@@ -18,7 +18,7 @@ import {
 } from '../../store/categoriesApi';
 import {useAppDispatch, useAppSelector, useCategories} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 
 const CHECK_FAILURE_MESSAGE =
   'Couldn’t check whether this category is in use. Try again.';

@@ -13,7 +13,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {CategoryFormScreen} from '../../screens/categories/CategoryFormScreen';
 import {useSaveCategoryMutation} from '../../store/categoriesApi';
 import {useCategories} from '../../store/hooks';
-import {useDiscardGuard} from '../shared/useDiscardGuard';
+import {useDiscardGuard} from '../common/useDiscardGuard';
 import {CategoryActionsContainer} from './CategoryActionsContainer';
 
 const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {

@@ -25,7 +25,7 @@ import {useApplyEntryChangeMutation} from '../../store/entriesApi';
 import {useAppDispatch, useCategories, usePreference} from '../../store/hooks';
 import {useGetHomeSummaryQuery} from '../../store/ledgerApi';
 import {dismissToast, showToast} from '../../store/toastSlice';
-import {useDiscardGuard} from '../shared/useDiscardGuard';
+import {useDiscardGuard} from '../common/useDiscardGuard';
 
 interface EntryEditorContainerProps {
   draft: EntryDraft;

@@ -6,7 +6,7 @@ import {HomeScreen} from '../../screens/home/HomeScreen';
 import {usePreference} from '../../store/hooks';
 import {useGetHomeSummaryQuery} from '../../store/ledgerApi';
 import {useUpdatePreferencesMutation} from '../../store/settingsApi';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 
 export function HomeContainer(): ReactElement {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {OnboardingCurrencyScreen} from '../../screens/onboarding/OnboardingCurrencyScreen';
 import {useSetting} from '../../store/hooks';
 import {useChangeCurrencyMutation} from '../../store/settingsApi';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 
 export function OnboardingCurrencyContainer({
   navigation,

@@ -10,8 +10,8 @@ import {OnboardingIncomeScreen} from '../../screens/onboarding/OnboardingIncomeS
 import {useToday} from '../../store/hooks';
 import {useCompleteOnboardingMutation} from '../../store/settingsApi';
 import {useRecurringForm} from '../recurring/useRecurringForm';
-import {useDiscardGuard} from '../shared/useDiscardGuard';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useDiscardGuard} from '../common/useDiscardGuard';
+import {useFailureToast} from '../common/useFailureToast';
 
 export function OnboardingIncomeContainer({
   navigation,

@@ -14,7 +14,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {FixedCostFormScreen} from '../../screens/recurring/FixedCostFormScreen';
 import {useCategories, useToday} from '../../store/hooks';
 import {useSaveFixedCostMutation} from '../../store/recurringItemsApi';
-import {useDiscardGuard} from '../shared/useDiscardGuard';
+import {useDiscardGuard} from '../common/useDiscardGuard';
 import {useRecurringForm} from './useRecurringForm';
 
 export function FixedCostFormContainer({

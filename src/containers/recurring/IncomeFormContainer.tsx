@@ -9,7 +9,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {IncomeFormScreen} from '../../screens/recurring/IncomeFormScreen';
 import {useToday} from '../../store/hooks';
 import {useSaveIncomeSourceMutation} from '../../store/recurringItemsApi';
-import {useDiscardGuard} from '../shared/useDiscardGuard';
+import {useDiscardGuard} from '../common/useDiscardGuard';
 import {useRecurringForm} from './useRecurringForm';
 
 export function IncomeFormContainer({

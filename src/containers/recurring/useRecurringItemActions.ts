@@ -8,7 +8,7 @@ import {
 import type {RecurringItem} from '../../domain/recurring/recurringItem';
 import {useAppDispatch, useToday} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 
 type Mutation<Arg> = (arg: Arg) => Promise<{error?: unknown}>;
 

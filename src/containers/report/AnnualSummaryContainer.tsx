@@ -5,7 +5,7 @@ import type {ReportActions} from '../../components/report/reportActions';
 import {SegmentLayout} from '../../components/report/SegmentLayout';
 import {getYear, getYearRange} from '../../domain/dates/localDate';
 import {useToday} from '../../store/hooks';
-import {useLedgerAggregate} from '../shared/useLedgerAggregate';
+import {useLedgerAggregate} from '../common/useLedgerAggregate';
 
 interface AnnualSummaryContainerProps {
   year: number;

@@ -7,7 +7,7 @@ import {CategoryDetailScreen} from '../../screens/report/CategoryDetailScreen';
 import {useGetCategoryTrendQuery} from '../../store/categoryTrendApi';
 import {useCategories, useToday} from '../../store/hooks';
 import {usePagedEntries} from '../entries/usePagedEntries';
-import {combineFailures} from '../shared/combineFailures';
+import {combineFailures} from '../common/combineFailures';
 import {InsightsGate} from './InsightsGate';
 
 function UnlockedCategoryDetail({

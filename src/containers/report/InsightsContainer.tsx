@@ -8,7 +8,7 @@ import {
   type InsightsPeriod,
 } from '../../domain/reports/insights';
 import {useToday} from '../../store/hooks';
-import {useLedgerAggregate} from '../shared/useLedgerAggregate';
+import {useLedgerAggregate} from '../common/useLedgerAggregate';
 
 interface InsightsContainerProps {
   period: InsightsPeriod;

@@ -9,7 +9,7 @@ import {
   type YearMonth,
 } from '../../domain/dates/localDate';
 import {useToday} from '../../store/hooks';
-import {useLedgerAggregate} from '../shared/useLedgerAggregate';
+import {useLedgerAggregate} from '../common/useLedgerAggregate';
 
 interface MonthlyReportContainerProps {
   month: YearMonth;

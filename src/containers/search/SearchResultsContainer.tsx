@@ -5,7 +5,7 @@ import {parseSearchQuery} from '../../domain/entries/parseSearchQuery';
 import {useGetEntryTotalsQuery} from '../../store/entriesApi';
 import {useCategories} from '../../store/hooks';
 import {usePagedEntries} from '../entries/usePagedEntries';
-import {combineFailures} from '../shared/combineFailures';
+import {combineFailures} from '../common/combineFailures';
 
 const DEBOUNCE_MS = 120;
 

@@ -9,7 +9,7 @@ import {
 import {useUpdatePreferencesMutation} from '../../store/settingsApi';
 import {useAppLockSetting} from '../appLock/useAppLockSetting';
 import {useHasAutoBackupFailed} from '../backup/useHasAutoBackupFailed';
-import {useFailureToast} from '../shared/useFailureToast';
+import {useFailureToast} from '../common/useFailureToast';
 import {useLastBackupText} from './useLastBackupText';
 
 export function SettingsContainer(): ReactElement {
