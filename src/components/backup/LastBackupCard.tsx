@@ -9,7 +9,8 @@ import type {BackupListing} from './BackupFileList';
 import {useFormatBackupTime} from './useFormatBackupTime';
 
 const STATUSES = {
-  none: {icon: 'smartphone', text: 'This iPhone isn’t backed up yet'},
+  none: {icon: 'smartphone', text: 'No backup from this iPhone'},
+  otherInstallation: {icon: 'cloud', text: 'From another iPhone or install'},
   unconfirmed: {icon: 'cloud', text: 'Waiting for iCloud to confirm'},
   missing: {icon: 'cloud', text: 'Not listed in iCloud yet'},
   uploaded: {icon: 'check-circle', text: 'Safe in your iCloud'},
@@ -28,7 +29,7 @@ function getStatusName({
   listing: {files},
 }: LastBackupCardProps): keyof typeof STATUSES {
   if (lastBackupAt === null) {
-    return 'none';
+    return files?.length ? 'otherInstallation' : 'none';
   }
   if (!files) {
     return 'unconfirmed';
@@ -39,16 +40,23 @@ function getStatusName({
   );
 }
 
+function getFallbackText({files, errorCode}: BackupListing): string {
+  if (files) {
+    return 'None yet';
+  }
+  return errorCode === null ? 'Checking…' : 'Couldn’t check';
+}
+
 /** Calls a backup safe only after iCloud has confirmed its upload. */
 export function LastBackupCard(props: LastBackupCardProps): ReactElement {
   const formatBackupTime = useFormatBackupTime();
   const {lastBackupAt, listing} = props;
   const {icon, text} = STATUSES[getStatusName(props)];
   const backupAt = lastBackupAt ?? listing.files?.[0]?.createdAt;
-  const isLoading = !listing.files && listing.errorCode === null;
-  const fallbackText = isLoading ? 'Checking…' : 'None yet';
   const timeText =
-    backupAt === undefined ? fallbackText : formatBackupTime(backupAt);
+    backupAt === undefined
+      ? getFallbackText(listing)
+      : formatBackupTime(backupAt);
   return (
     <HeaderCard>
       <View

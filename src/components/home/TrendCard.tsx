@@ -48,7 +48,7 @@ export function TrendCard({
         onSelect={setSelectedDate}
       />
       <Text variant="caption" color="secondaryText">
-        Today shows your balance by midnight.
+        The last bar counts today’s pay up to midnight.
       </Text>
       {selectedDay && (
         <Button

@@ -6,7 +6,7 @@ import {Text} from '../ui/Text';
 
 const OFFER_HEADLINE = {
   sentences: ['Pay once.', 'Keep it for life.'],
-  caption: 'The live bar, calendar and reports are always free.',
+  caption: 'The bar, calendar and monthly report stay free.',
 };
 
 const OWNER_HEADLINE = {
