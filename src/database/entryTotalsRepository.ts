@@ -1,9 +1,6 @@
 import type {LocalDate} from '../domain/dates/localDate';
 import type {EntryFilter} from '../domain/entries/entryFilter';
-import type {
-  CategoryTotal,
-  EntryTotals,
-} from '../domain/reports/ledgerAggregate';
+import type {EntryTotals} from '../domain/reports/ledgerAggregate';
 import {buildWhereClause} from './entryFilterSql';
 import type {SqlConnection} from './sqlConnection';
 import {selectRow} from './sqlHelpers';
@@ -11,7 +8,7 @@ import {selectRow} from './sqlHelpers';
 export interface EntryTotalsRepository {
   sumMatching(filter: EntryFilter): Promise<EntryTotals>;
   sumByDate(filter: EntryFilter): Promise<Record<LocalDate, EntryTotals>>;
-  sumByCategory(filter: EntryFilter): Promise<Record<string, CategoryTotal>>;
+  sumByCategory(filter: EntryFilter): Promise<Record<string, number>>;
   /** Counts the latest entryCount entries by category. */
   countLatestByCategory(entryCount: number): Promise<Record<string, number>>;
   /** Returns null when there are no entries. */
@@ -52,15 +49,16 @@ export function createEntryTotalsRepository(
 
     async sumByCategory(filter) {
       const where = buildWhereClause(filter);
-      const rows = await connection.execute<
-        CategoryTotal & {categoryId: string}
-      >(
-        `SELECT categoryId, TOTAL(amountMinor) AS amountMinor, COUNT(*) AS entryCount
+      const rows = await connection.execute<{
+        categoryId: string;
+        amountMinor: number;
+      }>(
+        `SELECT categoryId, TOTAL(amountMinor) AS amountMinor
          FROM entries ${where.sql} GROUP BY categoryId`,
         where.parameters,
       );
       return Object.fromEntries(
-        rows.map(({categoryId, ...total}) => [categoryId, total]),
+        rows.map(row => [row.categoryId, row.amountMinor]),
       );
     },
 

@@ -30,6 +30,8 @@ export async function readLedgerAggregate(
     incomeSources,
     fixedCosts,
     totalsByDate: await repositories.entryTotals.sumByDate({range}),
-    totalsByCategoryId: await repositories.entryTotals.sumByCategory({range}),
+    amountMinorByCategoryId: await repositories.entryTotals.sumByCategory({
+      range,
+    }),
   };
 }

@@ -17,11 +17,6 @@ export interface EntryTotals {
   entryCount: number;
 }
 
-export interface CategoryTotal {
-  amountMinor: number;
-  entryCount: number;
-}
-
 /** The input of every report: one range of the ledger, with entries aggregated. */
 export interface LedgerAggregate {
   range: DateRange;
@@ -35,7 +30,7 @@ export interface LedgerAggregate {
   /** Only dates with entries have a key. */
   totalsByDate: Record<LocalDate, EntryTotals>;
   /** Only categories with entries in range have a key. */
-  totalsByCategoryId: Record<string, CategoryTotal>;
+  amountMinorByCategoryId: Record<string, number>;
 }
 
 export function findTrackingStartDate(

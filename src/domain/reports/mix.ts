@@ -54,8 +54,7 @@ function listCategorySlices(
   return roundSlices(ledger, fixedCostSlices).map(slice => ({
     ...slice,
     amountMinor:
-      slice.amountMinor +
-      (ledger.totalsByCategoryId[slice.id]?.amountMinor ?? 0),
+      slice.amountMinor + (ledger.amountMinorByCategoryId[slice.id] ?? 0),
   }));
 }
 
