@@ -99,7 +99,11 @@ module.exports = [
     [...UI_LAYERS, 'services', 'store'],
     [UI_LIBRARY_IMPORTS],
   ),
-  restrictLayer('services', ['containers', 'navigation', 'screens', 'store']),
+  restrictLayer('services', [...UI_LAYERS, 'store'], [ADAPTER_IMPORTS]),
+  {
+    ...restrictLayer('services', [...UI_LAYERS, 'store']),
+    files: ['src/services/**/{ios,Ios,iCloud}*'],
+  },
   restrictLayer('store', UI_LAYERS, [ADAPTER_IMPORTS]),
   restrictLayer(
     'components',

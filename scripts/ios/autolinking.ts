@@ -19,7 +19,9 @@ export function listNativeDependencies(): string[] {
     z.object({dependencies: z.record(z.string(), z.string())}),
   );
   return Object.keys(dependencies).filter(name =>
-    readdirSync(`node_modules/${name}`).some(fileName => fileName.endsWith('.podspec')),
+    readdirSync(`node_modules/${name}`).some(fileName =>
+      fileName.endsWith('.podspec'),
+    ),
   );
 }
 

@@ -7,15 +7,22 @@ export const BUNDLE_DIRECTORY = 'build/ios';
 export const BUNDLE_PATH = `${BUNDLE_DIRECTORY}/main.jsbundle`;
 export const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 
-const sectionSchema = z.object({offset: z.object({line: z.int()}), map: z.object({sources: z.array(z.string())})});
+const sectionSchema = z.object({
+  offset: z.object({line: z.int()}),
+  map: z.object({sources: z.array(z.string())}),
+});
 
 /** Metro writes an index source map, with one section for each module. */
 export function readBundleSections(): z.infer<typeof sectionSchema>[] {
-  return readJson(SOURCE_MAP_PATH, z.object({sections: z.array(sectionSchema)})).sections;
+  return readJson(SOURCE_MAP_PATH, z.object({sections: z.array(sectionSchema)}))
+    .sections;
 }
 
 /** Returns the size of the bytecode in bytes. */
-export function compileBytecode(sourcePath: string, outputPath: string): number {
+export function compileBytecode(
+  sourcePath: string,
+  outputPath: string,
+): number {
   const binaryDirectory =
     process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
   execFileSync(

@@ -59,10 +59,14 @@ function checkNativeModule(specName: string, header: string): string[] {
   const missingTypes = [`<${specName}Spec>`, `${specName}SpecJSI`].filter(
     type => !source.includes(type),
   );
-  const implementedMethods = listMethodSignatures(source, `@implementation ${className}`);
-  const missingMethods = listMethodSignatures(header, `@protocol ${specName}Spec`).filter(
-    signature => !implementedMethods.includes(signature),
+  const implementedMethods = listMethodSignatures(
+    source,
+    `@implementation ${className}`,
   );
+  const missingMethods = listMethodSignatures(
+    header,
+    `@protocol ${specName}Spec`,
+  ).filter(signature => !implementedMethods.includes(signature));
   return [...missingTypes, ...missingMethods].map(
     declaration => `${className} is missing ${declaration}`,
   );
@@ -70,7 +74,7 @@ function checkNativeModule(specName: string, header: string): string[] {
 
 export function checkNativeModules(): string[] {
   const header = generateHeader();
-  return findPaths(codegenConfig.jsSrcsDir, /\/Native\w+\.ts$/).flatMap(specPath =>
-    checkNativeModule(path.basename(specPath, '.ts'), header),
+  return findPaths(codegenConfig.jsSrcsDir, /\/Native\w+\.ts$/).flatMap(
+    specPath => checkNativeModule(path.basename(specPath, '.ts'), header),
   );
 }

@@ -7,7 +7,8 @@ import {listBuildPhasePaths, listReferencedPaths} from './xcodeProject';
 
 const APP_DIRECTORY = 'ios/Greenby';
 const WORKSPACE_PATH = 'ios/Greenby.xcworkspace';
-const SCHEME_PATH = 'ios/Greenby.xcodeproj/xcshareddata/xcschemes/Greenby.xcscheme';
+const SCHEME_PATH =
+  'ios/Greenby.xcodeproj/xcshareddata/xcschemes/Greenby.xcscheme';
 
 function checkPathsExist(filePaths: string[]): string[] {
   return filePaths
@@ -15,7 +16,11 @@ function checkPathsExist(filePaths: string[]): string[] {
     .map(filePath => `${filePath} does not exist`);
 }
 
-function checkIncluded(expected: string[], actual: string[], listName: string): string[] {
+function checkIncluded(
+  expected: string[],
+  actual: string[],
+  listName: string,
+): string[] {
   return expected
     .filter(item => !actual.includes(item))
     .map(item => `${item} is missing from ${listName}`);
@@ -23,10 +28,11 @@ function checkIncluded(expected: string[], actual: string[], listName: string): 
 
 export function checkPropertyLists(): string[] {
   const dictionarySchema = z.record(z.string(), z.unknown());
-  return findPaths(APP_DIRECTORY, /\.(plist|entitlements|xcprivacy)$/).flatMap(filePath =>
-    Object.entries(readPropertyList(filePath, dictionarySchema))
-      .filter(([, value]) => value === '')
-      .map(([key]) => `${key} is empty in ${filePath}`),
+  return findPaths(APP_DIRECTORY, /\.(plist|entitlements|xcprivacy)$/).flatMap(
+    filePath =>
+      Object.entries(readPropertyList(filePath, dictionarySchema))
+        .filter(([, value]) => value === '')
+        .map(([key]) => `${key} is empty in ${filePath}`),
   );
 }
 
@@ -58,10 +64,11 @@ export function checkAssetCatalog(): string[] {
   const contentsSchema = z.object({
     images: z.array(z.object({filename: z.string()})).default([]),
   });
-  const imagePaths = findPaths(APP_DIRECTORY, /Contents\.json$/).flatMap(contentsPath =>
-    readJson(contentsPath, contentsSchema).images.map(image =>
-      path.join(path.dirname(contentsPath), image.filename),
-    ),
+  const imagePaths = findPaths(APP_DIRECTORY, /Contents\.json$/).flatMap(
+    contentsPath =>
+      readJson(contentsPath, contentsSchema).images.map(image =>
+        path.join(path.dirname(contentsPath), image.filename),
+      ),
   );
   return checkPathsExist(imagePaths);
 }

@@ -3,7 +3,11 @@ import {z} from 'zod';
 import {readPropertyList} from './files';
 
 const PROJECT_PATH = 'ios/Greenby.xcodeproj/project.pbxproj';
-const PATH_SETTINGS = ['CODE_SIGN_ENTITLEMENTS', 'ENTRY_FILE', 'INFOPLIST_FILE'];
+const PATH_SETTINGS = [
+  'CODE_SIGN_ENTITLEMENTS',
+  'ENTRY_FILE',
+  'INFOPLIST_FILE',
+];
 
 const objectSchema = z.object({
   isa: z.string(),
@@ -36,7 +40,10 @@ function getObject(id: string | undefined): ProjectObject {
 type ProjectFile = {reference: ProjectObject; filePath: string};
 
 /** Skips SDK frameworks, build products and the files that CocoaPods generates. */
-function collectFiles(object: ProjectObject, parentPath: string): ProjectFile[] {
+function collectFiles(
+  object: ProjectObject,
+  parentPath: string,
+): ProjectFile[] {
   const filePath = path.join(parentPath, object.path);
   if (object.sourceTree !== '<group>' || filePath === 'ios/Pods') {
     return [];
@@ -57,7 +64,9 @@ export function listReferencedPaths(): string[] {
   const settingPaths = Object.values(project.objects)
     .flatMap(object => Object.entries(object.buildSettings))
     .filter(([name]) => PATH_SETTINGS.includes(name))
-    .map(([name, value]) => path.join(name === 'ENTRY_FILE' ? '.' : 'ios', String(value)));
+    .map(([name, value]) =>
+      path.join(name === 'ENTRY_FILE' ? '.' : 'ios', String(value)),
+    );
   return [...listFiles().map(file => file.filePath), ...new Set(settingPaths)];
 }
 

@@ -18,8 +18,12 @@ export async function upsertRows<Column extends string>(
 ): Promise<void> {
   const placeholders = `(${columns.map(() => '?').join()})`;
   const assignments = columns.map(column => `${column} = excluded.${column}`);
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+  for (
+    let startIndex = 0;
+    startIndex < rows.length;
+    startIndex += ROWS_PER_STATEMENT
+  ) {
+    const chunk = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
     await connection.execute(
       `INSERT INTO ${name} (${columns.join()})
        VALUES ${chunk.map(() => placeholders).join()}

@@ -5,7 +5,7 @@ import type {EntryTotals} from '../domain/reports/ledgerAggregate';
 import {databaseApi} from './databaseApi';
 import {createTransactionFn} from './queryFn';
 
-export const ENTRY_PAGE_SIZE = 50;
+const ENTRY_PAGE_SIZE = 50;
 
 export const entriesApi = databaseApi.injectEndpoints({
   endpoints: build => ({

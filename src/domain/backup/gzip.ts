@@ -4,7 +4,7 @@ import {BackupError} from './backupError';
 import {concatenateBytes} from './bytes';
 import type {ProgressListener} from './slices';
 
-export const MAX_BACKUP_SIZE_BYTES = 200_000_000;
+const MAX_BACKUP_SIZE_BYTES = 200_000_000;
 
 /** A low memLevel shortens the blocks, each of which is encoded in one step. */
 const COMPRESSION_OPTIONS = {level: 3, memLevel: 6};
