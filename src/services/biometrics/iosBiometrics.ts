@@ -1,6 +1,9 @@
 import ReactNativeBiometrics, {BiometryTypes} from 'react-native-biometrics';
 import type {Biometrics} from './biometrics';
 
+/** LAErrorPasscodeNotSet, in the NSError description that the library returns. */
+const PASSCODE_NOT_SET_PATTERN = /\bCode=-5\b/;
+
 const sensorPolicy = new ReactNativeBiometrics();
 const sensorOrPasscodePolicy = new ReactNativeBiometrics({
   allowDeviceCredentials: true,
@@ -15,8 +18,16 @@ export const iosBiometrics: Biometrics = {
         ? 'faceId'
         : 'touchId';
     }
-    const {available} = await sensorOrPasscodePolicy.isSensorAvailable();
-    return available ? 'passcode' : 'none';
+    const {available, error = ''} =
+      await sensorOrPasscodePolicy.isSensorAvailable();
+    if (available) {
+      return 'passcode';
+    }
+    // 'none' opens the lock, so no other error may lead to it.
+    if (PASSCODE_NOT_SET_PATTERN.test(error)) {
+      return 'none';
+    }
+    throw new Error(`Device owner authentication is unavailable: ${error}`);
   },
 
   async showPrompt(reason) {
