@@ -1,13 +1,11 @@
-import {DEFAULT_PREFERENCES} from '../src/domain/settings';
-import {savePreferences} from '../src/services/preferences/preferenceStorage';
+import {updatePreferences} from '../src/services/preferences/preferenceStorage';
 import {createTestDevice, type TestDeviceOptions} from './testDevice';
 
 /** Creates a phone on which the lock is turned on. */
 export async function createLockedDevice(options?: TestDeviceOptions) {
   const device = await createTestDevice(options);
   const {biometrics, preferenceStorage} = device.services;
-  await savePreferences(preferenceStorage, {
-    ...DEFAULT_PREFERENCES,
+  await updatePreferences(preferenceStorage, {
     isAppLockEnabled: true,
   });
   return {...device, showPrompt: jest.spyOn(biometrics, 'showPrompt')};

@@ -1,10 +1,7 @@
 import {changeCurrency} from '../database/operations/changeCurrency';
 import type {IncomeSource} from '../domain/recurring/incomeSource';
 import type {Preferences} from '../domain/settings';
-import {
-  loadPreferences,
-  savePreferences,
-} from '../services/preferences/preferenceStorage';
+import {updatePreferences} from '../services/preferences/preferenceStorage';
 import {databaseApi, LEDGER_TAGS} from './databaseApi';
 import {createQueryFn} from './queryFn';
 import {setPreferences, setSettings} from './sessionSlice';
@@ -40,11 +37,10 @@ export const settingsApi = databaseApi.injectEndpoints({
 
     updatePreferences: build.mutation<void, Partial<Preferences>>({
       queryFn: createQueryFn(async ({services, dispatch}, changes) => {
-        const storedPreferences = await loadPreferences(
+        const preferences = await updatePreferences(
           services.preferenceStorage,
+          changes,
         );
-        const preferences = {...storedPreferences, ...changes};
-        await savePreferences(services.preferenceStorage, preferences);
         dispatch(setPreferences(preferences));
       }),
     }),

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {DEFAULT_PREFERENCES, type Preferences} from '../../domain/settings';
 
 export interface PreferenceStorage {
@@ -6,6 +7,7 @@ export interface PreferenceStorage {
 }
 
 const PREFERENCES_KEY = 'preferences';
+const runExclusively = pLimit(1);
 
 export async function loadPreferences(
   storage: PreferenceStorage,
@@ -14,9 +16,14 @@ export async function loadPreferences(
   return {...DEFAULT_PREFERENCES, ...JSON.parse(json ?? '{}')};
 }
 
-export function savePreferences(
+/** Returns the preferences after the change. Overlapping calls run in turn. */
+export function updatePreferences(
   storage: PreferenceStorage,
-  preferences: Preferences,
-): Promise<void> {
-  return storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+  changes: Partial<Preferences>,
+): Promise<Preferences> {
+  return runExclusively(async () => {
+    const preferences = {...(await loadPreferences(storage)), ...changes};
+    await storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+    return preferences;
+  });
 }
