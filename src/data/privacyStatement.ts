@@ -13,7 +13,7 @@ export const PRIVACY_SECTIONS = [
   {
     icon: 'cloud',
     title: 'Backups go to your iCloud',
-    text: 'With Plus or Pro, Greenby can write backups to your own iCloud. They are protected by your Apple Account, and have no password of their own.',
+    text: 'With Plus or Pro, Greenby can write backups to your own iCloud. They are protected by your Apple Account, and have no password of their own. After a restore, your earlier data stays on your iPhone for 30 days, so that you can undo it.',
   },
   {
     icon: 'camera',

@@ -11,3 +11,10 @@ export class AppError<Code extends string = string> extends Error {
     this.code = code;
   }
 }
+
+/** Reads the code of an AppError, a native rejection or a serialised error. */
+export function getErrorCode(error: unknown): string {
+  const hasCode =
+    typeof error === 'object' && error !== null && 'code' in error;
+  return hasCode ? String(error.code) : 'unknown';
+}

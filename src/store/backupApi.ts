@@ -1,5 +1,6 @@
 import type {BackupFile, BackupRecord} from '../domain/backup/backupFile';
 import {deleteBackup, listBackupFiles} from '../services/backup/backups';
+import {deleteStaleUndoCopies} from '../services/backup/undoCopies';
 import {addDeletedFileName} from './backupSlice';
 import {databaseApi} from './databaseApi';
 import {createQueryFn, createTransactionFn} from './queryFn';
@@ -35,6 +36,11 @@ export const backupDatabaseApi = databaseApi
         providesTags: ['UndoCopy'],
       }),
 
+      deleteStaleUndoCopies: build.mutation<void, void>({
+        queryFn: createQueryFn(deleteStaleUndoCopies),
+        invalidatesTags: ['UndoCopy'],
+      }),
+
       setAutoBackup: build.mutation<void, boolean>({
         queryFn: createQueryFn(async ({database, dispatch}, autoBackup) => {
           const settings = await database.runTransaction(repositories =>
@@ -48,5 +54,8 @@ export const backupDatabaseApi = databaseApi
 
 export const {useGetBackupFilesQuery, useDeleteBackupMutation} =
   backupServiceApi;
-export const {useGetUndoCopyQuery, useSetAutoBackupMutation} =
-  backupDatabaseApi;
+export const {
+  useGetUndoCopyQuery,
+  useDeleteStaleUndoCopiesMutation,
+  useSetAutoBackupMutation,
+} = backupDatabaseApi;

@@ -1,4 +1,4 @@
-import {getErrorCode} from '../domain/backup/backupError';
+import {getErrorCode} from '../domain/AppError';
 import {
   finalizeAutoBackup,
   isAutoBackupDue,

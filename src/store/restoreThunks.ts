@@ -2,10 +2,10 @@ import type {BackupIdentity} from '../domain/backup/backupFile';
 import type {ProgressListener} from '../domain/backup/slices';
 import {
   applyRestore,
-  deleteStaleUndoCopies,
   type PreparedRestore,
   prepareRestore,
 } from '../services/backup/restore';
+import {deleteStaleUndoCopies} from '../services/backup/undoCopies';
 import {backupDatabaseApi} from './backupApi';
 import {LEDGER_TAGS} from './databaseApi';
 import {setSettings} from './sessionSlice';
@@ -37,7 +37,7 @@ export function restoreBackup(
         backupDatabaseApi.util.invalidateTags([...LEDGER_TAGS, 'UndoCopy']),
       );
     } finally {
-      // A failed clean-up does not change the outcome, and the next restore repeats it.
+      // A failed clean-up does not change the outcome, and the next launch repeats it.
       await Promise.allSettled([deleteStaleUndoCopies(context)]);
     }
   };

@@ -10,5 +10,7 @@ export const serviceApi = createApi({
   reducerPath: 'serviceApi',
   baseQuery: fakeBaseQuery<SerializedError>(),
   tagTypes: ['BackupFiles'],
+  // By default, a hung App Store call would delay the list of backups.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

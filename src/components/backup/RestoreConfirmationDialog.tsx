@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import type {BackupIdentity} from '../../domain/backup/backupFile';
+import {UNDO_RETENTION_DAYS} from '../../domain/backup/rotation';
 import {formatCount, formatEntryCount} from '../../domain/text';
 import {radius, spacing} from '../../styles/layout';
 import {Dialog} from '../ui/Dialog';
@@ -14,8 +15,7 @@ import {useFormatBackupTime} from './useFormatBackupTime';
 const TEXTS = {
   replace: {
     title: 'Restore this backup?',
-    message:
-      'It replaces all your Greenby data on this iPhone. You can undo this afterwards.',
+    message: `It replaces all your Greenby data on this iPhone. You can undo this for ${UNDO_RETENTION_DAYS} days.`,
     action: {label: 'Replace and restore', variant: 'destructive'},
   },
   firstRestore: {

@@ -1,7 +1,8 @@
 import {useCategories} from '../../store/hooks';
-import {useEntitlementSync} from '../membership/useEntitlementSync';
 import {useAutoBackup} from '../backup/useAutoBackup';
+import {useUndoCopyCleanup} from '../backup/useUndoCopyCleanup';
 import {useExportCleanup} from '../export/useExportCleanup';
+import {useEntitlementSync} from '../membership/useEntitlementSync';
 import {useScanImageCleanup} from '../scan/useScanImageCleanup';
 import {useDeviceSync} from './useDeviceSync';
 
@@ -12,6 +13,7 @@ export function LifecycleEffects(): null {
   useDeviceSync();
   useEntitlementSync();
   useAutoBackup();
+  useUndoCopyCleanup();
   useExportCleanup();
   useScanImageCleanup();
   return null;

@@ -67,6 +67,14 @@ describe('the Backup screen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('lists a new backup while an App Store call hangs', async () => {
+    await renderBackupScreen({faults: ['storeTimeout']});
+
+    await pressButton('Back up now');
+
+    expect(screen.getByLabelText(/^Today, 10:00, Manual/)).toBeOnTheScreen();
+  });
+
   it('does not report a missing backup before iCloud answers', async () => {
     await renderBackupScreen({faults: ['iCloudTimeout']});
 

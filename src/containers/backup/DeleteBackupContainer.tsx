@@ -2,7 +2,7 @@ import {type ReactElement, useEffect} from 'react';
 import {BackupErrorDialog} from '../../components/backup/BackupErrorDialog';
 import {useFormatBackupTime} from '../../components/backup/useFormatBackupTime';
 import {Dialog} from '../../components/ui/Dialog';
-import {getErrorCode} from '../../domain/backup/backupError';
+import {getErrorCode} from '../../domain/AppError';
 import type {BackupFile} from '../../domain/backup/backupFile';
 import {useDeleteBackupMutation} from '../../store/backupApi';
 

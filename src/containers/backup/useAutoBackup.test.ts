@@ -83,6 +83,31 @@ describe('the automatic backup', () => {
     expect(await listBackupDates(device)).toHaveLength(2);
   });
 
+  it('runs again when today’s file was deleted outside the app', async () => {
+    const device = await renderProApp();
+    const {backupStorage} = device.services;
+    await waitForAutoBackup();
+    const [file] = await backupStorage.listFiles();
+    await backupStorage.deleteFile(file.fileName);
+
+    await returnFromBackground();
+    await waitForAutoBackup();
+
+    expect(await listBackupDates(device)).toEqual(['2027-01-21']);
+  });
+
+  it('does not run again while iCloud is slow to list today’s file', async () => {
+    const {services} = await renderProApp();
+    await waitForAutoBackup();
+    jest.spyOn(services.backupStorage, 'listFiles').mockResolvedValue([]);
+    const writeFile = jest.spyOn(services.backupStorage, 'writeFile');
+
+    await returnFromBackground();
+    await waitForAutoBackup();
+
+    expect(writeFile).not.toHaveBeenCalled();
+  });
+
   it('makes one file when a second foreground event comes during the write', async () => {
     const device = await renderProApp({faults: ['iCloudSlow']});
     await waitForAutoBackup();

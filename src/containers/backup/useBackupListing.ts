@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {BackupListing} from '../../components/backup/BackupFileList';
-import {getErrorCode} from '../../domain/backup/backupError';
+import {getErrorCode} from '../../domain/AppError';
 import {useGetBackupFilesQuery} from '../../store/backupApi';
 import {useAppSelector} from '../../store/hooks';
 

@@ -4,7 +4,7 @@ import {AccessibilityInfo} from 'react-native';
 import {BackupErrorDialog} from '../../components/backup/BackupErrorDialog';
 import {describeBackupError} from '../../components/backup/describeBackupError';
 import {useServices} from '../../contexts/ServicesContext';
-import {getErrorCode} from '../../domain/backup/backupError';
+import {getErrorCode} from '../../domain/AppError';
 import {runBackup} from '../../store/backupThunks';
 import {useAppDispatch} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';

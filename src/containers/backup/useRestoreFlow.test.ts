@@ -17,6 +17,7 @@ import {
   openTab,
   pressButton,
   restartApp,
+  returnFromBackground,
 } from '../../../test/userActions';
 
 const RESTORE_BUTTON = /^Restore backup from/;
@@ -214,5 +215,37 @@ describe('Undo restore', () => {
     await undoRestore();
 
     expect(screen.queryByRole('button', {name: 'Undo restore'})).toBeNull();
+  });
+
+  it('still works after 30 days', async () => {
+    const device = await renderBackupScreen();
+    await restoreBackup();
+    device.setLocalTime('2027-02-14T20:00');
+    await restartApp(device);
+    await openBackupScreen();
+
+    await undoRestore();
+
+    expect(await listEntryIds(device)).toEqual(['local']);
+  });
+
+  it('is no longer offered after 31 days', async () => {
+    const device = await renderBackupScreen();
+    await restoreBackup();
+    device.setLocalTime('2027-02-15T20:00');
+
+    await returnFromBackground();
+
+    expect(screen.queryByRole('button', {name: 'Undo restore'})).toBeNull();
+  });
+
+  it('leaves no file on the phone after 31 days', async () => {
+    const device = await renderBackupScreen();
+    await restoreBackup();
+    device.setLocalTime('2027-02-15T20:00');
+
+    await restartApp(device);
+
+    expect(await device.services.localBackupStorage.listFiles()).toEqual([]);
   });
 });

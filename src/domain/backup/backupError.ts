@@ -31,10 +31,3 @@ export type StorageErrorCode =
 export class BackupError extends AppError<
   BackupFileErrorCode | StorageErrorCode
 > {}
-
-/** Reads the code of an AppError, a native rejection or a serialised error. */
-export function getErrorCode(error: unknown): string {
-  const hasCode =
-    typeof error === 'object' && error !== null && 'code' in error;
-  return hasCode ? String(error.code) : 'unknown';
-}

@@ -1,6 +1,8 @@
+import {MS_PER_DAY} from '../dates/localDate';
 import type {BackupFile, BackupIdentity} from './backupFile';
 
 export const AUTO_BACKUP_LIMIT = 30;
+export const UNDO_RETENTION_DAYS = 30;
 
 /**
  * Returns the files that verifiedBackup makes redundant. files is newest first.
@@ -23,4 +25,11 @@ export function selectExpiredFiles(
     .filter(file => file.fileName !== verifiedBackup.fileName)
     .slice(AUTO_BACKUP_LIMIT - 1)
     .filter(file => file !== newestUploadedFile);
+}
+
+export function isUndoCopyExpired(
+  {createdAt}: BackupIdentity,
+  nowMs: number,
+): boolean {
+  return nowMs - createdAt > UNDO_RETENTION_DAYS * MS_PER_DAY;
 }

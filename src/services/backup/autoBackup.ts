@@ -1,3 +1,4 @@
+import {getErrorCode} from '../../domain/AppError';
 import {assertUploadNotFailed} from '../../domain/backup/assertUploadNotFailed';
 import type {BackupRecord} from '../../domain/backup/backupFile';
 import {selectExpiredFiles} from '../../domain/backup/rotation';
@@ -19,6 +20,27 @@ async function findTodayAutoBackup({
   );
 }
 
+/** The list can lag behind a write, so only a read proves that a file is gone. */
+async function isFileDeleted(
+  context: BackupContext,
+  fileName: string,
+): Promise<boolean> {
+  const {backupStorage, connectivity} = context.services;
+  if (!(await connectivity.isOnline())) {
+    return false;
+  }
+  const files = await listBackupFiles(context);
+  if (files.some(file => file.fileName === fileName)) {
+    return false;
+  }
+  try {
+    await backupStorage.readFile(fileName);
+    return false;
+  } catch (error) {
+    return getErrorCode(error) === 'notFound';
+  }
+}
+
 /** True when today has no automatic backup and the ledger is not empty. */
 export async function isAutoBackupDue(
   context: BackupContext,
@@ -26,7 +48,11 @@ export async function isAutoBackupDue(
   const hasAmounts = await context.database.runTransaction(({amounts}) =>
     amounts.hasAmounts(),
   );
-  return hasAmounts && !(await findTodayAutoBackup(context));
+  if (!hasAmounts) {
+    return false;
+  }
+  const record = await findTodayAutoBackup(context);
+  return !record || isFileDeleted(context, record.fileName);
 }
 
 /**

@@ -24,7 +24,8 @@ import {changeCurrency} from '../../database/operations/changeCurrency';
 import {readLedger} from '../../database/operations/readLedger';
 import {decodeBackup} from '../../domain/backup/decodeBackup';
 import {createBackup, listBackupFiles} from './backups';
-import {applyRestore, deleteStaleUndoCopies, prepareRestore} from './restore';
+import {applyRestore, prepareRestore} from './restore';
+import {deleteStaleUndoCopies} from './undoCopies';
 
 const PROPERTY_OPTIONS = {seed: 20_270_121, numRuns: 30};
 

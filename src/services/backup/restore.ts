@@ -1,10 +1,5 @@
-import {readLedger} from '../../database/operations/readLedger';
 import {replaceLedger} from '../../database/operations/replaceLedger';
-import type {Repositories} from '../../database/repositories';
-import {
-  type BackupIdentity,
-  createBackupIdentity,
-} from '../../domain/backup/backupFile';
+import type {BackupIdentity} from '../../domain/backup/backupFile';
 import {decodeBackup} from '../../domain/backup/decodeBackup';
 import type {Ledger} from '../../domain/backup/ledger';
 import {
@@ -15,7 +10,7 @@ import {
 import type {Settings} from '../../domain/settings';
 import {assertOnline} from '../connectivity/connectivity';
 import type {BackupContext} from './backupContext';
-import {writeBackupFile} from './writeBackupFile';
+import {saveUndoCopy} from './undoCopies';
 
 /** A validated file that awaits the user's confirmation. */
 export interface PreparedRestore {
@@ -51,27 +46,6 @@ export async function prepareRestore(
   return {source, ledger, currentEntryCount: entryCount};
 }
 
-async function saveUndoCopy(
-  {clock, localBackupStorage}: BackupContext['services'],
-  repositories: Repositories,
-  onProgress: ProgressListener,
-): Promise<void> {
-  const {installationId} = await repositories.settings.getSettings();
-  const [previousCopy] = await repositories.backupRecords.listUndoCopies();
-  // Copies are ordered by createdAt, which must rise even if the clock is set back.
-  const createdAt = Math.max(
-    clock.getNowMs(),
-    (previousCopy?.createdAt ?? 0) + 1,
-  );
-  const record = await writeBackupFile(
-    localBackupStorage,
-    createBackupIdentity('undo', installationId, createdAt),
-    await readLedger(repositories),
-    onProgress,
-  );
-  await repositories.backupRecords.saveRecord(record);
-}
-
 /**
  * Replaces the ledger and returns the new settings. The undo copy is made inside
  * the transaction, so no write can fall between the copy and the replacement.
@@ -104,21 +78,5 @@ export function applyRestore(
       isOnboarded: true,
       installationId: source.installationId,
     });
-  });
-}
-
-/** Deletes every local file that has no record. */
-export function deleteStaleUndoCopies({
-  database,
-  services: {localBackupStorage},
-}: BackupContext): Promise<void> {
-  // The transaction excludes a restore, whose new copy has no record yet.
-  return database.runTransaction(async ({backupRecords}) => {
-    const undoCopies = await backupRecords.listUndoCopies();
-    for (const {fileName} of await localBackupStorage.listFiles()) {
-      if (!undoCopies.some(copy => copy.fileName === fileName)) {
-        await localBackupStorage.deleteFile(fileName);
-      }
-    }
   });
 }
