@@ -29,6 +29,7 @@ export function PeriodStepper({
         label={`Previous ${unit}`}
         color="accent"
         isDisabled={!hasPrevious}
+        isRepeatable
         onPress={() => onStep(-1)}
       />
       {onTitlePress ? (
@@ -43,6 +44,7 @@ export function PeriodStepper({
         label={`Next ${unit}`}
         color="accent"
         isDisabled={!hasNext}
+        isRepeatable
         onPress={() => onStep(1)}
       />
     </View>

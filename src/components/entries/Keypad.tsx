@@ -42,6 +42,7 @@ export function Keypad({
             <Touchable
               key={key}
               label={KEY_LABELS[key] ?? key}
+              isRepeatable
               onPress={() => onKeyPress(key)}
               style={[styles.key, {height: keyHeight}]}
               pressedStyle={styles.pressedKey}>

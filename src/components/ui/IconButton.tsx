@@ -15,6 +15,7 @@ interface IconButtonProps {
   /** The colour of an icon without a circle. */
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,12 +25,14 @@ export function IconButton({
   tone,
   color,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[styles.button, isDisabled && styles.disabled]}>
       {tone ? (
         <IconCircle icon={icon} tone={tone} size={40} />

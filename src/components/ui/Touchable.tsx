@@ -13,12 +13,14 @@ import {recordTouch} from './doubleTapGuard';
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPress'
+  'style' | 'children' | 'onPress' | 'onPressIn'
 > {
   /** What VoiceOver reads in place of the children. */
   label: string;
   onPress(): void;
   haptic?: HapticIntent;
+  /** Counts a double tap as two presses. By default it is one. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -29,24 +31,26 @@ export function Touchable({
   label,
   onPress,
   haptic = 'press',
+  isRepeatable = false,
   style,
   pressedStyle = styles.pressed,
   ...props
 }: TouchableProps): ReactElement {
   const {haptics} = useServices();
-  const isStrayTouch = useRef(false);
+  const isTouchIgnored = useRef(false);
 
   function startPress({nativeEvent}: GestureResponderEvent): void {
     const {pageX, pageY, timestamp: timeMs} = nativeEvent;
-    isStrayTouch.current = recordTouch({label, pageX, pageY, timeMs}).isStray;
+    const touch = {label, isRepeatable, pageX, pageY, timeMs};
+    isTouchIgnored.current = recordTouch(touch).isIgnored;
   }
 
   function finishPress(): void {
-    if (!isStrayTouch.current) {
+    if (!isTouchIgnored.current) {
       haptics.playHaptic(haptic);
       onPress();
     }
-    isStrayTouch.current = false;
+    isTouchIgnored.current = false;
   }
 
   return (
