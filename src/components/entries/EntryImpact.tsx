@@ -16,6 +16,7 @@ import {
   getDraftDateTime,
 } from '../../domain/entries/entryDraft';
 import type {HomeSummary} from '../../domain/reports/homeSummary';
+import {findLaterIncomeStartDate} from '../../domain/reports/incomeStart';
 import {radius, spacing} from '../../styles/layout';
 import {typography} from '../../styles/typography';
 import {Text} from '../ui/Text';
@@ -53,6 +54,10 @@ export function EntryImpact({
           localDate,
         )
       : null;
+  const incomeStartDate = findLaterIncomeStartDate(
+    todayLedger.incomeSources,
+    localDate,
+  );
 
   return (
     <View style={styles.column}>
@@ -74,13 +79,24 @@ export function EntryImpact({
             msOfDay={now.msOfDay}
           />
         ) : (
-          <Text
-            variant="secondary"
-            color="secondaryText"
-            align="center"
-            isCompact>
-            Counts on {formatDate(localDate, 'weekdayDayMonth')}
-          </Text>
+          <View>
+            <Text
+              variant="secondary"
+              color="secondaryText"
+              align="center"
+              isCompact>
+              Counts on {formatDate(localDate, 'weekdayDayMonth')}
+            </Text>
+            {incomeStartDate !== null && (
+              <Text
+                variant="caption"
+                color="secondaryText"
+                align="center"
+                isCompact>
+                {`Before your income starts on ${formatDate(incomeStartDate, 'shortDayMonthYear')}`}
+              </Text>
+            )}
+          </View>
         )}
       </View>
     </View>

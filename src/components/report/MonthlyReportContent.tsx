@@ -2,7 +2,11 @@ import {type ReactElement, useMemo} from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {getYearMonth} from '../../domain/dates/localDate';
 import {formatAmount} from '../../domain/money/formatAmount';
-import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
+import {findLaterIncomeStartDate} from '../../domain/reports/incomeStart';
+import {
+  getTrackedRange,
+  type LedgerAggregate,
+} from '../../domain/reports/ledgerAggregate';
 import {
   createMonthlyReport,
   describeEarnings,
@@ -11,6 +15,7 @@ import {MixChart} from '../charts/MixChart';
 import {Card} from '../ui/Card';
 import {CardFootnote} from './CardFootnote';
 import {EmptyReport} from './EmptyReport';
+import {IncomeStartNotice} from './IncomeStartNotice';
 import {MonthBalanceCard} from './MonthBalanceCard';
 import type {ReportActions} from './reportActions';
 
@@ -37,9 +42,19 @@ export function MonthlyReportContent({
   }
 
   const earningsText = describeEarnings(report, format);
+  const incomeStartDate = findLaterIncomeStartDate(
+    ledger.incomeSources,
+    getTrackedRange(ledger, ledger.range).firstDate,
+  );
   return (
     <>
       <MonthBalanceCard report={report} onOpenDay={actions.onOpenDay} />
+      {incomeStartDate !== null && (
+        <IncomeStartNotice
+          startDate={incomeStartDate}
+          onOpenIncome={actions.onOpenIncome}
+        />
+      )}
       <Card title="Spending">
         <MixChart
           slices={report.expenseMix}

@@ -160,6 +160,45 @@ describe('Day Detail entries', () => {
   });
 });
 
+describe('a day before every income source starts', () => {
+  async function openEarlierDay(name = /^Saturday, 16 January/) {
+    await renderApp({
+      ledger: {
+        ...ledger,
+        incomeSources: [
+          buildIncomeSource({startDate: '2027-01-20'}),
+          buildIncomeSource({startDate: '2027-01-17'}),
+        ],
+      },
+    });
+    await openTab('Calendar');
+    await pressButton(name);
+  }
+
+  it.each([
+    ['entries', /^Saturday, 16 January/],
+    ['only a fixed cost', /^Friday, 15 January/],
+  ])('names the earliest start when it has %s', async (_title, dayName) => {
+    await openEarlierDay(dayName);
+
+    expect(
+      screen.getByText(
+        'Days before 17 Jan 2027 have no pay. Your income starts then.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('leads to Income sources', async () => {
+    await openEarlierDay();
+
+    await pressButton('Change');
+
+    expect(
+      screen.getByRole('heading', {name: 'Income sources'}),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('deleting an entry twice in quick succession', () => {
   it('keeps Undo for the deleted row', async () => {
     await openDay();

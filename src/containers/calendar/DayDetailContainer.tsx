@@ -20,6 +20,7 @@ export function DayDetailContainer({
       ledger={combineFailures(ledger, pagedEntries.entries)}
       pagedEntries={pagedEntries}
       onAddEntry={() => navigation.navigate('QuickEntry', {localDate: date})}
+      onOpenIncome={() => navigation.navigate('IncomeSources')}
       onOpenFixedCosts={() => navigation.navigate('FixedCosts')}
       onBack={navigation.goBack}
     />

@@ -154,6 +154,28 @@ describe('Monthly Report', () => {
   });
 });
 
+describe('income that starts during the month', () => {
+  const openWithEntryOn = (localDate: string) =>
+    openReport({
+      ledger: {
+        incomeSources: [buildIncomeSource({startDate: '2027-01-17'})],
+        entries: [buildEntry({localDate})],
+      },
+    });
+
+  it('is explained when an entry is earlier', async () => {
+    await openWithEntryOn('2027-01-16');
+
+    expect(screen.getByText(/^Days before 17 Jan 2027/)).toBeOnTheScreen();
+  });
+
+  it('needs no explanation when tracking starts on the same day', async () => {
+    await openWithEntryOn('2027-01-17');
+
+    expect(screen.queryByText(/^Days before/)).toBeNull();
+  });
+});
+
 describe('spending donut', () => {
   it('says so when it has no data', async () => {
     await openReport({ledger: {incomeSources}});

@@ -7,6 +7,7 @@ import {
   type PagedEntries,
   PagedEntryList,
 } from '../../components/entries/PagedEntryList';
+import {IncomeStartNotice} from '../../components/report/IncomeStartNotice';
 import {Button} from '../../components/ui/Button';
 import {
   type Loadable,
@@ -18,6 +19,7 @@ import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {SectionHeader} from '../../components/ui/SectionHeader';
 import {StateMessage} from '../../components/ui/StateMessage';
+import {findLaterIncomeStartDate} from '../../domain/reports/incomeStart';
 import {formatEntryCount} from '../../domain/text';
 import {formatDate} from '../../domain/dates/formatDate';
 import {getYear, type LocalDate} from '../../domain/dates/localDate';
@@ -34,6 +36,7 @@ interface DayDetailScreenProps {
   ledger: Loadable<LedgerAggregate>;
   pagedEntries: PagedEntries;
   onAddEntry(): void;
+  onOpenIncome(): void;
   onOpenFixedCosts(): void;
   onBack(): void;
 }
@@ -50,6 +53,7 @@ export function DayDetailScreen({
   ledger,
   pagedEntries,
   onAddEntry,
+  onOpenIncome,
   onOpenFixedCosts,
   onBack,
 }: DayDetailScreenProps): ReactElement {
@@ -74,6 +78,10 @@ export function DayDetailScreen({
 
   const day = summarizeDay(ledger.data, date);
   const isFuture = day.status === 'future';
+  const incomeStartDate =
+    day.status === 'untracked'
+      ? null
+      : findLaterIncomeStartDate(ledger.data.incomeSources, date);
   return (
     <Screen
       {...header}
@@ -87,12 +95,20 @@ export function DayDetailScreen({
         pagedEntries={pagedEntries}
         hasDayHeadings={false}
         header={
-          day.entryCount > 0 ? (
+          day.entryCount > 0 || incomeStartDate !== null ? (
             <View style={styles.listHeader}>
               {isFuture && (
                 <Notice message="This day hasn’t started where you are now. Its earnings count once it does." />
               )}
-              <SectionHeader title={formatEntryCount(day.entryCount)} />
+              {incomeStartDate !== null && (
+                <IncomeStartNotice
+                  startDate={incomeStartDate}
+                  onOpenIncome={onOpenIncome}
+                />
+              )}
+              {day.entryCount > 0 && (
+                <SectionHeader title={formatEntryCount(day.entryCount)} />
+              )}
             </View>
           ) : undefined
         }
