@@ -39,7 +39,8 @@ export type RootStackParamList = {
   CategoryDetail: {categoryId: string};
   Timeline: undefined;
   Categories: {type: EntryType} | undefined;
-  CategoryForm: {type: EntryType; category?: Category};
+  /** newCategoryId lets the caller recognise the category that the form creates. */
+  CategoryForm: {type: EntryType; category?: Category; newCategoryId?: string};
   Currency: undefined;
   Privacy: undefined;
   Backup: undefined;

@@ -16,8 +16,8 @@ interface CategoryGridProps {
   /** Lays the categories out as one row of five small tiles. */
   isSingleRow?: boolean;
   onSelect(category: Category): void;
-  /** Adds an Edit tile at the end. */
-  onEdit?(): void;
+  /** Adds a New tile at the end. */
+  onAdd?(): void;
 }
 
 function getColumnCount(categories: readonly Category[]): number {
@@ -29,7 +29,7 @@ export function CategoryGrid({
   categories,
   isSingleRow = false,
   onSelect,
-  onEdit,
+  onAdd,
 }: CategoryGridProps): ReactElement {
   const styles = useStyles();
   const iconSize = isSingleRow ? 48 : 56;
@@ -57,14 +57,13 @@ export function CategoryGrid({
           </Text>
         </Touchable>
       ))}
-      {onEdit && (
-        <Touchable label="Edit categories" onPress={onEdit} {...tileProps}>
-          <View
-            style={[styles.editCircle, {width: iconSize, height: iconSize}]}>
-            <Icon name="edit-2" color="accent" />
+      {onAdd && (
+        <Touchable label="New category" onPress={onAdd} {...tileProps}>
+          <View style={[styles.addCircle, {width: iconSize, height: iconSize}]}>
+            <Icon name="plus" size={24} color="accent" />
           </View>
           <Text variant="captionMedium" color="accent" isCompact>
-            Edit
+            New
           </Text>
         </Touchable>
       )}
@@ -81,7 +80,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   tile: {alignItems: 'center', gap: 6, paddingHorizontal: 2},
   pressedTile: {opacity: 0.7, transform: [{scale: 0.94}]},
-  editCircle: {
+  addCircle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -11,6 +11,7 @@ import {formatAmount} from '../../domain/money/formatAmount';
 import {spacing} from '../../styles/layout';
 import {CategoryGrid} from '../categories/CategoryGrid';
 import {IconButton} from '../ui/IconButton';
+import {LinkButton} from '../ui/LinkButton';
 import {Notice} from '../ui/Notice';
 import {Sheet} from '../ui/Sheet';
 import {Text} from '../ui/Text';
@@ -23,6 +24,7 @@ interface CategoryStepProps {
   notice?: string;
   headerAction: ReactNode;
   onSelect(category: Category): void;
+  onAddCategory(type: EntryType): void;
   onEditCategories(type: EntryType): void;
   /** Returns to the amount with the category unchanged. */
   onBack?(): void;
@@ -36,6 +38,7 @@ export function CategoryStep({
   notice,
   headerAction,
   onSelect,
+  onAddCategory,
   onEditCategories,
   onBack,
   onClose,
@@ -71,7 +74,13 @@ export function CategoryStep({
         <CategoryGrid
           categories={listSelectableCategories(categories, type)}
           onSelect={onSelect}
-          onEdit={() => onEditCategories(type)}
+          onAdd={() => onAddCategory(type)}
+        />
+      </View>
+      <View style={styles.editRow}>
+        <LinkButton
+          text="Edit categories"
+          onPress={() => onEditCategories(type)}
         />
       </View>
     </Sheet>
@@ -81,4 +90,5 @@ export function CategoryStep({
 const styles = StyleSheet.create({
   // Three rows, so that the sheet keeps its height when the type changes.
   grid: {minHeight: 300, paddingVertical: spacing.md},
+  editRow: {alignItems: 'center', paddingBottom: spacing.md},
 });

@@ -33,8 +33,10 @@ export function CategoryFormContainer({
   const category =
     findCategory(categories, params.category?.id ?? null) ?? params.category;
   const form = useForm<CategoryDraft>({
-    defaultValues:
-      params.category ?? createCategoryDraft(categories, params.type),
+    defaultValues: params.category ?? {
+      ...createCategoryDraft(categories, params.type),
+      ...(params.newCategoryId && {id: params.newCategoryId}),
+    },
   });
   const [saveCategory, saveResult] = useSaveCategoryMutation();
   const {submitOnce} = useSubmit();

@@ -26,6 +26,7 @@ import {useAppDispatch, useCategories, usePreference} from '../../store/hooks';
 import {useGetHomeSummaryQuery} from '../../store/ledgerApi';
 import {dismissToast, showToast} from '../../store/toastSlice';
 import {useDiscardGuard} from '../common/useDiscardGuard';
+import {useCategorySelection} from './useCategorySelection';
 
 interface EntryEditorContainerProps {
   draft: EntryDraft;
@@ -46,6 +47,7 @@ export function EntryEditorContainer({
   const {clock} = useServices();
   const format = useAmountFormat();
   const categories = useCategories();
+  const categorySelection = useCategorySelection(setDraft);
   const areAmountsHidden = usePreference('areAmountsHidden');
   const [now, refreshNow] = useLocalNow(useIsInForeground());
   const {currentData: homeSummary} = useGetHomeSummaryQuery(now.localDate);
@@ -87,6 +89,7 @@ export function EntryEditorContainer({
   return (
     <>
       <EntryEditorScreen
+        {...categorySelection}
         draft={draft}
         categories={categories}
         now={now}
@@ -107,7 +110,6 @@ export function EntryEditorContainer({
           )
         }
         onScan={onScan}
-        onEditCategories={type => navigation.navigate('Categories', {type})}
         onClose={navigation.goBack}
       />
       {discardDialog}

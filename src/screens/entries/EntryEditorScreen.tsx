@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {
   AmountStep,
   type AmountStepProps,
@@ -8,26 +8,37 @@ import {IconButton} from '../../components/ui/IconButton';
 import {type Category, findCategory} from '../../domain/entries/category';
 import type {EntryType} from '../../domain/entries/entry';
 
-interface EntryEditorScreenProps extends Omit<
-  AmountStepProps,
-  'category' | 'headerAction' | 'onChangeCategory'
-> {
+/** What useCategorySelection returns. */
+export interface CategorySelection {
+  /** Shows the category step although the draft has a category. */
+  isChangingCategory: boolean;
+  onChangeCategory(): void;
+  onSelectCategory(categoryId: string): void;
+  onAddCategory(type: EntryType): void;
+  onEditCategories(type: EntryType): void;
+}
+
+interface EntryEditorScreenProps
+  extends
+    CategorySelection,
+    Omit<AmountStepProps, 'category' | 'headerAction'> {
   categories: readonly Category[];
   onDelete(): void;
   onScan?(): void;
-  onEditCategories(type: EntryType): void;
 }
 
 /** The sheet of Quick Entry and Entry Detail: a category, then an amount. */
 export function EntryEditorScreen({
   categories,
+  isChangingCategory,
+  onSelectCategory,
   onDelete,
   onScan,
+  onAddCategory,
   onEditCategories,
   ...stepProps
 }: EntryEditorScreenProps): ReactElement {
-  const {draft, notice, onChange, onClose} = stepProps;
-  const [isChangingCategory, setIsChangingCategory] = useState(false);
+  const {draft, notice, onClose} = stepProps;
   const category = findCategory(categories, draft.categoryId);
   const headerAction = draft.original ? (
     <IconButton
@@ -55,12 +66,14 @@ export function EntryEditorScreen({
         initialType={category?.type ?? 'expense'}
         notice={notice}
         headerAction={!draft.original && headerAction}
-        onSelect={({id}) => {
-          onChange({categoryId: id});
-          setIsChangingCategory(false);
-        }}
+        onSelect={({id}) => onSelectCategory(id)}
+        onAddCategory={onAddCategory}
         onEditCategories={onEditCategories}
-        onBack={draft.original ? () => setIsChangingCategory(false) : undefined}
+        onBack={
+          draft.original && category
+            ? () => onSelectCategory(category.id)
+            : undefined
+        }
         onClose={onClose}
       />
     );
@@ -70,7 +83,6 @@ export function EntryEditorScreen({
       {...stepProps}
       category={category}
       headerAction={headerAction}
-      onChangeCategory={() => setIsChangingCategory(true)}
     />
   );
 }
