@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {buildEntry} from '../../../dev/samples/builders';
 import {launchApp, renderApp} from '../../../test/renderApp';
 import {createTestDevice} from '../../../test/testDevice';
@@ -21,14 +22,35 @@ describe('a start-up failure', () => {
 
     expect(screen.getByLabelText('Food, −$10.00')).toBeOnTheScreen();
   });
+});
 
-  it('asks for an update when a later release wrote the database', async () => {
+describe('a database from a later release', () => {
+  async function launchWithNewerDatabase() {
     const device = await createTestDevice();
     await device.connection.execute('PRAGMA user_version = 99');
-
     await launchApp(device);
+  }
+
+  it('asks for an update', async () => {
+    await launchWithNewerDatabase();
 
     expect(screen.getByText('Update Greenby to continue')).toBeOnTheScreen();
+  });
+
+  it('offers no Retry', async () => {
+    await launchWithNewerDatabase();
+
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+  });
+
+  it('leads to the updates in the App Store', async () => {
+    await launchWithNewerDatabase();
+
+    await pressButton('Open the App Store');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      'itms-apps://apps.apple.com/updates',
+    );
   });
 });
 

@@ -5,15 +5,21 @@ import {
   useEffect,
   useState,
 } from 'react';
+import {Linking} from 'react-native';
 import {Provider} from 'react-redux';
 import {ThemeProvider} from '../../components/ui/ThemeProvider';
 import {useServices} from '../../contexts/ServicesContext';
 import {AppError} from '../../domain/AppError';
-import {type FailureKind, FailureScreen} from '../../screens/app/FailureScreen';
+import {FailureScreen} from '../../screens/app/FailureScreen';
 import {LaunchScreen} from '../../screens/app/LaunchScreen';
+import {UpdateRequiredScreen} from '../../screens/app/UpdateRequiredScreen';
 import {openStore} from '../../store/openStore';
 import type {AppStore} from '../../store/store';
 import {SessionContainer} from './SessionContainer';
+
+const APP_STORE_UPDATES_URL = 'itms-apps://apps.apple.com/updates';
+
+type StartupStatus = 'opening' | 'failed' | 'databaseTooNew';
 
 /** Renders children once the database is open. A failure never resets data. */
 export function StartupContainer({
@@ -23,14 +29,14 @@ export function StartupContainer({
 }): ReactElement {
   const services = useServices();
   const [store, setStore] = useState<AppStore | null>(null);
-  const [failureKind, setFailureKind] = useState<FailureKind | null>(null);
+  const [status, setStatus] = useState<StartupStatus>('opening');
 
   const startApp = useCallback(() => {
-    setFailureKind(null);
+    setStatus('opening');
     openStore(services).then(setStore, error => {
       const isTooNew =
         error instanceof AppError && error.code === 'databaseTooNew';
-      setFailureKind(isTooNew ? 'databaseTooNew' : 'startup');
+      setStatus(isTooNew ? 'databaseTooNew' : 'failed');
     });
   }, [services]);
   useEffect(startApp, [startApp]);
@@ -44,10 +50,14 @@ export function StartupContainer({
   }
   return (
     <ThemeProvider preference="system">
-      {failureKind ? (
-        <FailureScreen kind={failureKind} onRetry={startApp} />
-      ) : (
-        <LaunchScreen />
+      {status === 'opening' && <LaunchScreen />}
+      {status === 'failed' && (
+        <FailureScreen kind="startup" onRetry={startApp} />
+      )}
+      {status === 'databaseTooNew' && (
+        <UpdateRequiredScreen
+          onOpenAppStore={() => Linking.openURL(APP_STORE_UPDATES_URL)}
+        />
       )}
     </ThemeProvider>
   );

@@ -9,11 +9,6 @@ const FAILURE_TEXTS = {
     message:
       'Nothing has been deleted. Check that your iPhone has free storage, then try again.',
   },
-  databaseTooNew: {
-    title: 'Update Greenby to continue',
-    message:
-      'Your data was saved by a newer version of Greenby. It hasn’t been changed.',
-  },
   render: {
     title: 'Something went wrong',
     message:
@@ -21,10 +16,8 @@ const FAILURE_TEXTS = {
   },
 };
 
-export type FailureKind = keyof typeof FAILURE_TEXTS;
-
 interface FailureScreenProps {
-  kind: FailureKind;
+  kind: keyof typeof FAILURE_TEXTS;
   onRetry(): void;
 }
 
