@@ -13,6 +13,16 @@ captureState('search-results', {
   isDense: true,
   reachState: page => searchEntries(page, 'lunch'),
 });
+captureState('search-entry-deleted', {
+  async reachState(page) {
+    await searchEntries(page, 'lunch');
+    await page
+      .getByRole('button', {name: /· Lunch/})
+      .first()
+      .click();
+    await pressButton(page, 'Delete entry');
+  },
+});
 captureState('search-no-matches', {
   reachState: page => searchEntries(page, 'zeppelin'),
 });

@@ -26,11 +26,21 @@ import {IncomeFormContainer} from '../containers/recurring/IncomeFormContainer';
 import {IncomeSourcesContainer} from '../containers/recurring/IncomeSourcesContainer';
 import {useTheme} from '../contexts/ThemeContext';
 import {useSetting} from '../store/hooks';
+import {BottomBarScope} from './BottomBarScope';
 import type {RootStackParamList} from './routes';
 import {createCardOptions, createSheetOptions} from './screenOptions';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
+
+function renderCardLayout({children}: {children: ReactElement}): ReactElement {
+  return <BottomBarScope>{children}</BottomBarScope>;
+}
+
+/** Has no BottomBarScope, because a sheet's toast shows on the screen below it. */
+function renderSheetLayout({children}: {children: ReactElement}): ReactElement {
+  return children;
+}
 
 export function RootNavigator(): ReactElement {
   const {colors} = useTheme();
@@ -47,7 +57,9 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={createCardOptions(isMotionReduced)}>
+      <Stack.Navigator
+        screenLayout={renderCardLayout}
+        screenOptions={createCardOptions(isMotionReduced)}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -79,7 +91,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CsvExport" component={CsvExportContainer} />
             <Stack.Screen name="Membership" component={MembershipContainer} />
             <Stack.Screen name="ReceiptScan" component={ReceiptScanContainer} />
-            <Stack.Group screenOptions={createSheetOptions(height)}>
+            <Stack.Group
+              screenLayout={renderSheetLayout}
+              screenOptions={createSheetOptions(height)}>
               <Stack.Screen name="QuickEntry" component={QuickEntryContainer} />
               <Stack.Screen
                 name="EntryDetail"

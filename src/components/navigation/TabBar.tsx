@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import {radius, shadows, spacing} from '../../styles/layout';
+import {BottomBar} from '../ui/BottomBar';
 import {Icon, type IconName} from '../ui/Icon';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
@@ -32,7 +33,7 @@ export function TabBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.container}>
+    <BottomBar style={styles.container}>
       <View
         role="tablist"
         style={[
@@ -70,7 +71,7 @@ export function TabBar({
         pressedStyle={styles.pressedAddButton}>
         <Icon name="plus" size={28} color="onPrimary" />
       </Touchable>
-    </View>
+    </BottomBar>
   );
 }
 

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import {GUTTER, spacing} from '../../styles/layout';
+import {BottomBar} from './BottomBar';
 
 export interface ScreenLayoutProps {
   header: ReactNode;
@@ -30,13 +31,13 @@ export function ScreenLayout({
       {header}
       <View style={styles.body}>{children}</View>
       {Boolean(footer) && (
-        <View
+        <BottomBar
           style={[
             styles.footer,
             {paddingBottom: Math.max(insets.bottom, spacing.lg)},
           ]}>
           {footer}
-        </View>
+        </BottomBar>
       )}
     </View>
   );

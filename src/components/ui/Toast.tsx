@@ -11,27 +11,34 @@ import {GUTTER, radius, shadows, spacing} from '../../styles/layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** Clears the tab bar's add button and a screen's footer button. */
-const BOTTOM_OFFSET = 68;
+const TIMING = {duration: 200};
 
 interface ToastProps {
   message: string;
+  /** Includes the safe-area inset. 0 on a screen without a bottom bar. */
+  bottomBarHeight: number;
   onUndo?(): void;
 }
 
-export function Toast({message, onUndo}: ToastProps): ReactElement {
+export function Toast({
+  message,
+  bottomBarHeight,
+  onUndo,
+}: ToastProps): ReactElement {
   const styles = useStyles();
   const bottom =
-    Math.max(useSafeAreaInsets().bottom, spacing.lg) + BOTTOM_OFFSET;
+    Math.max(bottomBarHeight, useSafeAreaInsets().bottom, spacing.md) +
+    spacing.sm;
   const progress = useSharedValue(0);
-  const entranceStyle = useAnimatedStyle(() => ({
+  const positionStyle = useAnimatedStyle(() => ({
+    bottom: withTiming(bottom, TIMING),
     transform: [{translateY: (1 - progress.get()) * spacing.lg}],
   }));
-  useEffect(() => progress.set(withTiming(1, {duration: 200})), [progress]);
+  useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
   useAnnouncement(message);
 
   return (
-    <Animated.View style={[styles.toast, {bottom}, entranceStyle]}>
+    <Animated.View style={[styles.toast, positionStyle]}>
       <Text variant="secondary" color="onPrimary" style={styles.message}>
         {message}
       </Text>

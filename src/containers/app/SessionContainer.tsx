@@ -10,7 +10,7 @@ import {FailureScreen} from '../../screens/app/FailureScreen';
 import {useAppSelector, usePreference, useSetting} from '../../store/hooks';
 import {useAppLock} from '../appLock/useAppLock';
 import {LifecycleEffects} from './LifecycleEffects';
-import {ToastContainer} from './ToastContainer';
+import {ToastHost} from './ToastHost';
 
 function RenderFailure({resetErrorBoundary}: FallbackProps): ReactElement {
   return <FailureScreen kind="render" onRetry={resetErrorBoundary} />;
@@ -40,9 +40,7 @@ export function SessionContainer({
           <AppLockCover lockState={lockState} onUnlock={retryUnlock}>
             <ErrorBoundary FallbackComponent={RenderFailure}>
               <DialogHost>
-                {children}
-                {/* A toast is announced when it mounts, even under the cover. */}
-                {lockState === 'unlocked' && <ToastContainer />}
+                <ToastHost>{children}</ToastHost>
               </DialogHost>
               <LifecycleEffects />
             </ErrorBoundary>

@@ -11,7 +11,11 @@ const TOAST_DURATION_MS = 7000;
 /** Time to hear the message and then navigate to Undo. */
 const SCREEN_READER_UNDO_DURATION_MS = 30_000;
 
-export function ToastContainer(): ReactElement | null {
+export function ToastContainer({
+  bottomBarHeight,
+}: {
+  bottomBarHeight: number;
+}): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
   const [applyEntryChange] = useApplyEntryChangeMutation();
@@ -47,6 +51,7 @@ export function ToastContainer(): ReactElement | null {
     <Toast
       key={message}
       message={message}
+      bottomBarHeight={bottomBarHeight}
       onUndo={undoChange && (() => applyUndo(undoChange))}
     />
   );
