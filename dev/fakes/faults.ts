@@ -6,6 +6,9 @@ export const FAULTS = [
   'databaseSlow',
   'databaseTooNew',
   'diskFull',
+  'entryListRead',
+  // Views
+  'renderError',
   // Network
   'offline',
   // App Store

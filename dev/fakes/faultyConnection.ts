@@ -8,6 +8,13 @@ const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/;
 /** The reads that screens make. Start-up makes none of them. */
 const LEDGER_READ_PATTERN =
   /^\s*SELECT[^]*FROM (entries|incomeSources|fixedCosts)/;
+const ENTRY_PAGE_PATTERN = /^\s*SELECT id,\S* FROM entries[^]*LIMIT \?$/;
+
+/** False for totals and for the latest entry, so the tabs that lead to a list still load. */
+function isEntryListRead(sql: string, parameters?: SqlValue[]): boolean {
+  const pageSize = parameters?.at(-1);
+  return ENTRY_PAGE_PATTERN.test(sql) && pageSize !== 1;
+}
 
 /** Opens connection with the database faults applied. */
 export async function openFaultyConnection(
@@ -26,6 +33,9 @@ export async function openFaultyConnection(
         throw new Error('database or disk is full');
       }
       if (faults.has('databaseRead') && LEDGER_READ_PATTERN.test(sql)) {
+        throw new Error('disk I/O error');
+      }
+      if (faults.has('entryListRead') && isEntryListRead(sql, parameters)) {
         throw new Error('disk I/O error');
       }
       if (faults.has('databaseSlow') && LEDGER_READ_PATTERN.test(sql)) {

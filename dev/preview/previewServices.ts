@@ -3,7 +3,6 @@ import {createFakeBiometrics} from '../fakes/fakeBiometrics';
 import {FakeSafeAreaProvider} from '../fakes/FakeSafeAreaProvider';
 import {openFaultyConnection} from '../fakes/faultyConnection';
 import {createMemoryPreferenceStorage} from '../fakes/memoryPreferenceStorage';
-import {SvgGradient} from '../fakes/SvgGradient';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {
   browserPreferenceStorage,
@@ -15,6 +14,7 @@ import {createPreviewFileSharing} from './previewFileSharing';
 import {createFakeScanServices} from '../fakes/fakeScanServices';
 import {createPreviewBackupServices} from './previewBackupServices';
 import {createPreviewConnection} from './previewDatabase';
+import {createPreviewGradient} from './previewGradient';
 import type {PreviewOptions} from './previewOptions';
 
 export async function createPreviewServices(
@@ -42,6 +42,6 @@ export async function createPreviewServices(
     ...createFakeScanServices(faults),
     SafeAreaProvider: FakeSafeAreaProvider,
     DatePicker: BrowserDatePicker,
-    Gradient: SvgGradient,
+    Gradient: createPreviewGradient(faults),
   };
 }

@@ -86,6 +86,10 @@ captureState('day-untracked', {
   parameters: {scenario: 'deficit'},
   reachState: page => pressInCalendar(page, /^Saturday, 16 January/),
 });
+captureState('day-error', {
+  parameters: {fault: 'entryListRead'},
+  reachState: page => pressInCalendar(page, /^Saturday, 16 January/),
+});
 captureState('day-loading', {
   parameters: {fault: 'databaseSlow'},
   async reachState(page) {

@@ -51,7 +51,3 @@ captureState('home-income-paused', {
 });
 captureState('home-loading', {parameters: {fault: 'databaseSlow'}});
 captureState('home-error', {parameters: {fault: 'databaseRead'}});
-captureState('startup-error', {parameters: {fault: 'databaseOpen'}});
-captureState('startup-database-too-new', {
-  parameters: {fault: 'databaseTooNew'},
-});

@@ -130,6 +130,10 @@ captureState('category-detail-month', {
     await pressButton(page, /^October 2026/);
   },
 });
+captureState('category-detail-error', {
+  parameters: {...PRO, fault: 'entryListRead'},
+  reachState: page => openInsightsRow(page, /^Home, /),
+});
 captureState('category-detail-locked', {
   parameters: {tier: 'tier1'},
   async reachState(page) {
@@ -141,6 +145,10 @@ captureState('category-detail-locked', {
 captureState('timeline', {
   hasSmallVariant: true,
   parameters: PRO,
+  reachState: page => openInsightsRow(page, 'Timeline'),
+});
+captureState('timeline-error', {
+  parameters: {...PRO, fault: 'entryListRead'},
   reachState: page => openInsightsRow(page, 'Timeline'),
 });
 captureState('timeline-empty', {
