@@ -6,7 +6,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../contexts/ThemeContext';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {GUTTER, radius, shadows, spacing} from '../../styles/layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -35,7 +34,6 @@ export function Toast({
     transform: [{translateY: (1 - progress.get()) * spacing.lg}],
   }));
   useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
-  useAnnouncement(message);
 
   return (
     <Animated.View style={[styles.toast, positionStyle]}>

@@ -2,6 +2,7 @@ import {type ReactElement, useEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {Toast} from '../../components/ui/Toast';
 import type {EntryChange} from '../../domain/entries/entry';
+import {announceMessage} from '../../hooks/useAnnouncement';
 import {useIsScreenReaderEnabled} from '../../hooks/useIsScreenReaderEnabled';
 import {useApplyEntryChangeMutation} from '../../store/entriesApi';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -25,12 +26,19 @@ export function ToastContainer({
       ? SCREEN_READER_UNDO_DURATION_MS
       : TOAST_DURATION_MS;
 
+  // Depends on toast, because two in a row can have the same message.
+  useEffect(() => {
+    if (toast) {
+      announceMessage(toast.message);
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+    }
+  }, [toast]);
+
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    // The keyboard would cover the toast.
-    Keyboard.dismiss();
     const timeoutId = setTimeout(() => dispatch(dismissToast()), durationMs);
     return () => clearTimeout(timeoutId);
   }, [dispatch, durationMs, toast]);
