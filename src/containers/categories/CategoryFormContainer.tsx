@@ -40,7 +40,9 @@ export function CategoryFormContainer({
   });
   const [saveCategory, saveResult] = useSaveCategoryMutation();
   const {submitOnce} = useSubmit();
-  const {discardDialog, closeScreen} = useDiscardGuard(form.formState.isDirty);
+  const {discardDialog, requestClose, closeScreen} = useDiscardGuard(
+    form.formState.isDirty,
+  );
 
   async function saveDraft(draft: CategoryDraft): Promise<void> {
     const {error} = await saveCategory(draft);
@@ -66,7 +68,7 @@ export function CategoryFormContainer({
           category && (
             <CategoryActionsContainer
               category={category}
-              onArchived={navigation.goBack}
+              onArchived={requestClose}
               onDeleted={closeScreen}
             />
           )

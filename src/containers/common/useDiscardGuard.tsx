@@ -1,11 +1,17 @@
-import {type NavigationAction, useNavigation} from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {Dialog} from '../../components/ui/Dialog';
 
 interface DiscardGuard {
   /** The container renders this beside its screen. */
   discardDialog: ReactNode;
-  /** Goes back without the question, after a save or delete. */
+  /** Closes the screen, after the question if there is unsaved input. */
+  requestClose(): void;
+  /** Closes the screen without the question, after a save or delete. */
   closeScreen(): void;
 }
 
@@ -28,6 +34,11 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     [navigation, hasUnsavedInput],
   );
 
+  // After a slow write, goBack would close whichever screen is on top by then.
+  function requestClose(): void {
+    navigation.dispatch(state => ({...StackActions.pop(), target: state.key}));
+  }
+
   function discardInput(action: NavigationAction): void {
     setBlockedAction(null);
     isClosing.current = true;
@@ -48,9 +59,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
         onDismiss={() => setBlockedAction(null)}
       />
     ),
+    requestClose,
     closeScreen() {
       isClosing.current = true;
-      navigation.goBack();
+      requestClose();
     },
   };
 }
