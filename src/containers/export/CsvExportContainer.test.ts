@@ -60,6 +60,17 @@ describe('the export screen', () => {
     ).toBeDisabled();
   });
 
+  it('offers no export of a period that could not be counted', async () => {
+    const {faults} = await openExport();
+    faults.add('databaseRead');
+
+    await selectOption('Month');
+
+    expect(
+      screen.getByRole('button', {name: 'Export and share'}),
+    ).toBeDisabled();
+  });
+
   it('leads a Plus member to Membership', async () => {
     await openExport({tier: 'tier1'});
 

@@ -50,7 +50,7 @@ export function CsvExportScreen({
       footer={
         <ExportFooter
           {...footerProps}
-          entryCount={totals.data?.entryCount ?? 0}
+          entryCount={totals.isError ? 0 : (totals.data?.entryCount ?? 0)}
         />
       }>
       <ScrollBody>
