@@ -13,7 +13,7 @@ import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {MaskedAmounts} from '../ui/MaskedAmounts';
-import {Notice, SAVE_FAILURE_MESSAGE} from '../ui/Notice';
+import {Notice} from '../ui/Notice';
 import {Sheet} from '../ui/Sheet';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
@@ -30,7 +30,7 @@ export interface AmountStepProps {
   homeSummary?: HomeSummary;
   areAmountsHidden: boolean;
   notice?: string;
-  hasFailed: boolean;
+  error?: string;
   headerAction: ReactNode;
   onChange(changes: Partial<EntryDraft>): void;
   onKeyPress(key: AmountKey): void;
@@ -46,7 +46,7 @@ export function AmountStep({
   homeSummary,
   areAmountsHidden,
   notice,
-  hasFailed,
+  error,
   headerAction,
   onChange,
   onKeyPress,
@@ -58,7 +58,7 @@ export function AmountStep({
   const isKeyboardVisible = useIsKeyboardVisible();
   // On a small phone, the impact would push the note out of view.
   const hasRoomForImpact =
-    !isKeyboardVisible && notice === undefined && !hasFailed;
+    !isKeyboardVisible && notice === undefined && error === undefined;
   return (
     <Sheet
       leading={
@@ -91,9 +91,7 @@ export function AmountStep({
       footer={
         <>
           {notice !== undefined && <Notice message={notice} />}
-          {hasFailed && (
-            <Notice tone="negative" message={SAVE_FAILURE_MESSAGE} />
-          )}
+          {error !== undefined && <Notice tone="negative" message={error} />}
           {!isKeyboardVisible && <Keypad onKeyPress={onKeyPress} />}
           <Button
             label="Save"

@@ -105,3 +105,17 @@ describe('Entry Detail', () => {
     },
   );
 });
+
+describe('Entry Detail on a full disk', () => {
+  it.each([
+    ['Save', /^Couldn’t save/],
+    ['Delete entry', /^Couldn’t delete the entry/],
+  ])('names the failure of "%s"', async (buttonName, expectedMessage) => {
+    await renderApp({ledger: {entries: [buildEntry()]}, faults: ['diskFull']});
+    await pressButton('Food, −$10.00');
+
+    await pressButton(buttonName);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+});

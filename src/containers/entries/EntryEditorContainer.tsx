@@ -5,6 +5,7 @@ import {
   type SetStateAction,
   useEffect,
 } from 'react';
+import {SAVE_FAILURE_MESSAGE} from '../../components/ui/Notice';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {formatDate} from '../../domain/dates/formatDate';
@@ -27,6 +28,7 @@ import {useGetHomeSummaryQuery} from '../../store/ledgerApi';
 import {dismissToast, showToast} from '../../store/toastSlice';
 import {useDiscardGuard} from '../common/useDiscardGuard';
 import {useCategorySelection} from './useCategorySelection';
+import {DELETE_FAILURE_MESSAGE} from './useEntryActions';
 
 interface EntryEditorContainerProps {
   draft: EntryDraft;
@@ -51,7 +53,11 @@ export function EntryEditorContainer({
   const areAmountsHidden = usePreference('areAmountsHidden');
   const [now, refreshNow] = useLocalNow(useIsInForeground());
   const {currentData: homeSummary} = useGetHomeSummaryQuery(now.localDate);
-  const [applyEntryChange] = useApplyEntryChangeMutation();
+  const [applyEntryChange, {originalArgs: lastChange}] =
+    useApplyEntryChangeMutation();
+  const failureMessage = lastChange?.deletedIds.length
+    ? DELETE_FAILURE_MESSAGE
+    : SAVE_FAILURE_MESSAGE;
   const {submitOnce, hasFailed} = useSubmit();
   const {discardDialog, closeScreen} = useDiscardGuard(
     hasUnsavedInput(draft, format),
@@ -96,7 +102,7 @@ export function EntryEditorContainer({
         homeSummary={homeSummary}
         areAmountsHidden={areAmountsHidden}
         notice={notice}
-        hasFailed={hasFailed}
+        error={hasFailed ? failureMessage : undefined}
         onChange={changes => setDraft(current => ({...current, ...changes}))}
         onKeyPress={key => {
           setDraft(current => applyKeyToDraft(current, key, format));

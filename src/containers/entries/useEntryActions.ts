@@ -5,6 +5,8 @@ import {useApplyEntryChangeMutation} from '../../store/entriesApi';
 import {useAppDispatch} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
 
+export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete the entry. Try again.';
+
 /** The actions keep their identity, so that memoised rows skip a list's renders. */
 export function useEntryActions(): EntryActions {
   const navigation = useNavigation();
@@ -22,9 +24,7 @@ export function useEntryActions(): EntryActions {
         if (undoChange?.savedEntries.length === 0) {
           return;
         }
-        const message = undoChange
-          ? 'Entry deleted'
-          : 'Couldn’t delete the entry. Try again.';
+        const message = undoChange ? 'Entry deleted' : DELETE_FAILURE_MESSAGE;
         dispatch(showToast({message, undoChange}));
       },
     }),
