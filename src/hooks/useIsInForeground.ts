@@ -6,11 +6,10 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function useAppState(): typeof AppState.currentState {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-}
-
 /** Stays true while a system sheet or the app switcher makes the app inactive. */
 export function useIsInForeground(): boolean {
-  return useAppState() !== 'background';
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
 }

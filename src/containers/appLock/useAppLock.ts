@@ -18,7 +18,7 @@ export function useAppLock(): AppLock {
     isEnabled ? 'locked' : 'unlocked',
   );
 
-  // Events are used instead of useAppState, because a render can miss a
+  // Events are used instead of useIsInForeground, because a render can miss a
   // "background" that is followed at once by "active".
   useEffect(() => {
     if (!isEnabled) {
