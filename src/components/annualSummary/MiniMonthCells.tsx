@@ -22,7 +22,9 @@ function getCellColor(day: DaySummary, {colors, dayShades}: Theme): string {
   return isDayTracked(day) ? colors.chartNeutral : colors.muted;
 }
 
-function Cells({days}: Pick<AnnualMonth, 'days'>): ReactElement {
+function MiniMonthCellsContent({
+  days,
+}: Pick<AnnualMonth, 'days'>): ReactElement {
   const theme = useTheme();
   const {firstWeekday} = useRegion();
   const cells = groupIntoWeeks(days, firstWeekday).flat();
@@ -55,7 +57,7 @@ function Cells({days}: Pick<AnnualMonth, 'days'>): ReactElement {
 }
 
 /** A shaded cell for each day of a month. Memoised, since a year has 365 of them. */
-export const MiniMonthCells = memo(Cells);
+export const MiniMonthCells = memo(MiniMonthCellsContent);
 
 const styles = StyleSheet.create({
   cells: {aspectRatio: COLUMN_COUNT / ROW_COUNT},

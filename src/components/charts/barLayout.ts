@@ -4,7 +4,7 @@ const OUTLIER_RATIO = 4;
 const CUT_LENGTH_RATIO = 1.5;
 const MIN_BAR_HEIGHT = 3;
 
-export interface BarRect {
+interface BarRect {
   y: number;
   height: number;
   isCut: boolean;

@@ -12,7 +12,8 @@ import {
   type LiveDay,
 } from '../../domain/balance/liveBalance';
 import {radius, spacing} from '../../styles/layout';
-import {AmountText, SIGN_COLORS} from '../ui/AmountText';
+import {SIGN_COLORS} from '../../styles/tones';
+import {AmountText} from '../ui/AmountText';
 import {Text} from '../ui/Text';
 
 interface BalancePreviewProps {

@@ -9,7 +9,7 @@ import {useAmountFormat} from '../../contexts/FormatContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {formatSignedAmount} from '../../domain/money/formatAmount';
 import {radius, spacing} from '../../styles/layout';
-import {TONES} from '../ui/IconCircle';
+import {TONES} from '../../styles/tones';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 

@@ -5,22 +5,10 @@ import {
   formatAmount,
   formatSignedAmount,
 } from '../../domain/money/formatAmount';
-import {type AmountSign, getAmountSign} from '../../domain/money/precision';
-import type {ColorName} from '../../styles/colors';
+import {getAmountSign} from '../../domain/money/precision';
+import {HEADER_SIGN_COLORS, SIGN_COLORS} from '../../styles/tones';
 import {FittedText} from './FittedText';
 import {Text, type TextProps} from './Text';
-
-export const SIGN_COLORS: Record<AmountSign, ColorName> = {
-  positive: 'positive',
-  negative: 'negative',
-  zero: 'text',
-};
-
-export const HEADER_SIGN_COLORS: Record<AmountSign, ColorName> = {
-  positive: 'headerPositive',
-  negative: 'headerNegative',
-  zero: 'onPrimary',
-};
 
 interface AmountTextProps extends Omit<TextProps, 'children'> {
   amountMinor: number;

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {radius, spacing} from '../../styles/layout';
+import {type Tone, TONES} from '../../styles/tones';
 import {Icon, type IconName} from './Icon';
-import {type Tone, TONES} from './IconCircle';
 import {Text} from './Text';
 
 interface BadgeProps {

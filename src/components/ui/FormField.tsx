@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Text} from './Text';
 
-export interface FormFieldProps {
+interface FormFieldProps {
   label: string;
   hint?: string;
   error?: string;

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ColorName} from '../../styles/colors';
 import {MIN_TOUCH_SIZE} from '../../styles/layout';
+import type {Tone} from '../../styles/tones';
 import {Icon, type IconName} from './Icon';
-import {IconCircle, type Tone} from './IconCircle';
+import {IconCircle} from './IconCircle';
 import {Touchable} from './Touchable';
 
 interface IconButtonProps {

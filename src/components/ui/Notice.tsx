@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radius, spacing} from '../../styles/layout';
+import {type Tone, TONES} from '../../styles/tones';
 import {Icon, type IconName} from './Icon';
-import {type Tone, TONES} from './IconCircle';
 import {LinkButton} from './LinkButton';
 import {Text} from './Text';
 

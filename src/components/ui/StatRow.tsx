@@ -11,7 +11,7 @@ import {sumBy} from '../../domain/sumBy';
 import {AmountText} from './AmountText';
 import {Text} from './Text';
 
-export interface Stat {
+interface Stat {
   label: string;
   amountMinor: number;
   /** Replaces the formatted amount, for a figure that is animated. */

@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../styles/layout';
+import type {Tone} from '../../styles/tones';
 import {Button, type ButtonProps} from './Button';
 import {Card} from './Card';
 import type {IconName} from './Icon';
-import {IconCircle, type Tone} from './IconCircle';
+import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 
 export interface StateMessageProps {

@@ -11,7 +11,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import type {HapticIntent} from '../../services/haptics/haptics';
 import {recordTouch} from './doubleTapGuard';
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress' | 'onPressIn'
 > {
