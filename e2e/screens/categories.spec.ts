@@ -4,9 +4,7 @@ import {openTab, pressButton, pressButtons, selectOption} from '../preview';
 
 async function openCategories(page: Page, ...buttonNames: (string | RegExp)[]) {
   await openTab(page, 'Settings');
-  for (const name of ['Categories', ...buttonNames]) {
-    await pressButton(page, name);
-  }
+  await pressButtons('Categories', ...buttonNames)(page);
 }
 
 async function archiveIncomeCategories(page: Page, names: string[]) {

@@ -98,7 +98,7 @@ describe('a fixed cost on Home', () => {
     expect(screen.getByText('Back to green at 06:00')).toBeOnTheScreen();
   });
 
-  it('has a note that opens the list', async () => {
+  it('has a chip that opens the list', async () => {
     await renderApp({ledger});
 
     await pressButton('Fixed costs, −$60.00');
@@ -172,7 +172,8 @@ describe('hiding amounts', () => {
     return device;
   }
 
-  it('leaves no amount in any text or accessibility label, after a restart too', async () => {
+  // In the React tree, a live figure keeps the text that it was mounted with.
+  it('leaves no amount in any text or accessibility label after a restart', async () => {
     const device = await hideAmounts();
 
     await restartApp(device);
