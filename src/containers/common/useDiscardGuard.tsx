@@ -2,8 +2,9 @@ import {
   type NavigationAction,
   StackActions,
   useNavigation,
+  usePreventRemove,
 } from '@react-navigation/native';
-import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {type ReactNode, useRef, useState} from 'react';
 import {Dialog} from '../../components/ui/Dialog';
 
 interface DiscardGuard {
@@ -23,16 +24,13 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     null,
   );
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', event => {
-        if (hasUnsavedInput && !isClosing.current) {
-          event.preventDefault();
-          setBlockedAction(event.data.action);
-        }
-      }),
-    [navigation, hasUnsavedInput],
-  );
+  usePreventRemove(hasUnsavedInput, ({data: {action}}) => {
+    if (isClosing.current) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
 
   // After a slow write, goBack would close whichever screen is on top by then.
   function requestClose(): void {
@@ -41,7 +39,6 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
 
   function discardInput(action: NavigationAction): void {
     setBlockedAction(null);
-    isClosing.current = true;
     navigation.dispatch(action);
   }
 
