@@ -3,6 +3,7 @@ import {
   StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
 import {type ReactNode, useRef, useState} from 'react';
 import {Dialog} from '../../components/ui/Dialog';
@@ -19,6 +20,7 @@ interface DiscardGuard {
 /** Asks before any way of leaving the screen would drop unsaved input. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const route = useRoute();
   const isClosing = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -34,7 +36,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
 
   // After a slow write, goBack would close whichever screen is on top by then.
   function requestClose(): void {
-    navigation.dispatch(state => ({...StackActions.pop(), target: state.key}));
+    const state = navigation.getState();
+    if (state?.routes.some(({key}) => key === route.key)) {
+      navigation.dispatch({...StackActions.pop(), target: state.key});
+    }
   }
 
   function discardInput(action: NavigationAction): void {
