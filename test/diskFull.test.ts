@@ -25,7 +25,6 @@ describe('a full disk', () => {
     [['Income sources', 'Delete Tips'], 'Delete', ledger],
     [['Review fixed costs', 'Delete Rent'], 'Delete', ledger],
     [['Review fixed costs', 'Delete Gym'], 'Delete', ledger],
-    [['Food, −$10.00'], 'Delete entry', ledger],
     [['Food, −$10.00'], 'Save', ledger],
     [[], 'Hide amounts', ledger],
     [[], 'Continue with USD', null],

@@ -7,51 +7,57 @@ import {
   restoreCategory,
   saveCategory,
 } from '../database/operations/editCategories';
-import type {Category} from '../domain/entries/category';
+import type {Repositories} from '../database/repositories';
 import {
   applyCategoryOrder,
   type CategoryDraft,
   type RemovalErrorCode,
 } from '../domain/entries/categoryRules';
 import {databaseApi} from './databaseApi';
-import {createTransactionFn} from './queryFn';
+import {createQueryFn, createTransactionFn, type QueryFn} from './queryFn';
+import {setCategories} from './sessionSlice';
+import type {RootState} from './store';
+
+/** Wraps applyEdit as a queryFn that updates the session after the commit. */
+function createEditFn<Arg>(
+  applyEdit: (repositories: Repositories, arg: Arg) => Promise<void>,
+): QueryFn<Arg, void> {
+  return createQueryFn(async ({database, dispatch}, arg) => {
+    const categories = await database.runTransaction(async repositories => {
+      await applyEdit(repositories, arg);
+      return repositories.categories.listAll();
+    });
+    dispatch(setCategories(categories));
+  });
+}
 
 export const categoriesApi = databaseApi.injectEndpoints({
   endpoints: build => ({
-    getCategories: build.query<Category[], void>({
-      queryFn: createTransactionFn(({categories}) => categories.listAll()),
-      providesTags: ['Categories'],
-    }),
-
     saveCategory: build.mutation<void, CategoryDraft>({
-      queryFn: createTransactionFn(saveCategory),
+      queryFn: createEditFn(saveCategory),
       invalidatesTags: ['Categories'],
     }),
 
     /** Takes the ids of one type's unarchived categories. */
     reorderCategories: build.mutation<void, readonly string[]>({
-      queryFn: createTransactionFn(reorderCategories),
+      queryFn: createEditFn(reorderCategories),
       // The dragged list resets only when its data changes. With this update,
-      // the refetch after a failed write is such a change.
-      onQueryStarted(orderedIds, {dispatch}): void {
-        dispatch(
-          categoriesApi.util.updateQueryData(
-            'getCategories',
-            undefined,
-            categories => applyCategoryOrder(categories, orderedIds),
-          ),
-        );
+      // the rollback after a failed write is such a change.
+      onQueryStarted(orderedIds, {dispatch, getState, queryFulfilled}): void {
+        const {categories} = (getState() as RootState).session;
+        dispatch(setCategories(applyCategoryOrder(categories, orderedIds)));
+        queryFulfilled.catch(() => dispatch(setCategories(categories)));
       },
       invalidatesTags: ['Categories'],
     }),
 
     archiveCategory: build.mutation<void, string>({
-      queryFn: createTransactionFn(archiveCategory),
+      queryFn: createEditFn(archiveCategory),
       invalidatesTags: ['Categories'],
     }),
 
     restoreCategory: build.mutation<void, string>({
-      queryFn: createTransactionFn(restoreCategory),
+      queryFn: createEditFn(restoreCategory),
       invalidatesTags: ['Categories'],
     }),
 
@@ -64,14 +70,13 @@ export const categoriesApi = databaseApi.injectEndpoints({
     }),
 
     deleteCategory: build.mutation<void, CategoryDeletion>({
-      queryFn: createTransactionFn(deleteCategory),
+      queryFn: createEditFn(deleteCategory),
       invalidatesTags: ['Categories'],
     }),
   }),
 });
 
 export const {
-  useGetCategoriesQuery,
   useSaveCategoryMutation,
   useReorderCategoriesMutation,
   useArchiveCategoryMutation,

@@ -3,13 +3,10 @@ import type {LocalDate} from '../domain/dates/localDate';
 import type {Category} from '../domain/entries/category';
 import {type Feature, hasFeature, type Tier} from '../domain/membership/tiers';
 import type {Preferences, Settings} from '../domain/settings';
-import {useGetCategoriesQuery} from './categoriesApi';
 import type {AppDispatch, RootState} from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
-
-const NO_CATEGORIES: Category[] = [];
 
 export function useToday(): LocalDate {
   return useAppSelector(state => state.session.today);
@@ -35,7 +32,7 @@ export function useHasFeature(feature: Feature): boolean {
   return hasFeature(useTier(), feature);
 }
 
-/** Returns all categories, archived ones too. openStore has loaded them. */
+/** Returns all categories, archived ones too. */
 export function useCategories(): Category[] {
-  return useGetCategoriesQuery().data ?? NO_CATEGORIES;
+  return useAppSelector(state => state.session.categories);
 }

@@ -3,7 +3,6 @@ import {initializeLedger} from '../database/operations/initializeLedger';
 import {getLocalNow} from '../domain/dates/localTime';
 import {loadPreferences} from '../services/preferences/preferenceStorage';
 import type {Services} from '../services/services';
-import {categoriesApi} from './categoriesApi';
 import type {SessionState} from './sessionSlice';
 import {type AppStore, createAppStore} from './store';
 import type {StoreContext} from './storeContext';
@@ -18,6 +17,7 @@ async function loadSession({
     await initializeLedger(repositories, region.currencyCode);
     return {
       settings: await repositories.settings.getSettings(),
+      categories: await repositories.categories.listAll(),
       entitlement: await repositories.entitlement.getEntitlement(),
       preferences,
       region,
@@ -31,17 +31,7 @@ export async function openStore(services: Services): Promise<AppStore> {
   const connection = await services.openSqlConnection();
   try {
     const context = {database: await openDatabase(connection), services};
-    const store = createAppStore(context, await loadSession(context));
-    const categories = await context.database.runTransaction(repositories =>
-      repositories.categories.listAll(),
-    );
-    // Filling the cache directly costs less than running the query.
-    store.dispatch(
-      categoriesApi.util.upsertQueryEntries([
-        {endpointName: 'getCategories', arg: undefined, value: categories},
-      ]),
-    );
-    return store;
+    return createAppStore(context, await loadSession(context));
   } catch (error) {
     connection.close();
     throw error;

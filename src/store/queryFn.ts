@@ -6,7 +6,7 @@ import type {StoreContext} from './storeContext';
 export type TaskContext = StoreContext &
   Pick<BaseQueryApi, 'dispatch' | 'signal'>;
 
-type QueryFn<Arg, Result> = (
+export type QueryFn<Arg, Result> = (
   arg: Arg,
   queryApi: BaseQueryApi,
 ) => Promise<{data: Result} | {error: SerializedError}>;

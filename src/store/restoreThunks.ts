@@ -8,7 +8,7 @@ import {
 import {deleteStaleUndoCopies} from '../services/backup/undoCopies';
 import {backupDatabaseApi} from './backupApi';
 import {LEDGER_TAGS} from './databaseApi';
-import {setSettings} from './sessionSlice';
+import {setCategories, setSettings} from './sessionSlice';
 import type {AppThunk} from './store';
 import {dismissToast} from './toastSlice';
 
@@ -30,9 +30,13 @@ export function restoreBackup(
     // A pending Undo holds rows of the ledger that is being replaced.
     dispatch(dismissToast());
     try {
-      dispatch(
-        setSettings(await applyRestore(context, preparedRestore, onProgress)),
+      const {settings, categories} = await applyRestore(
+        context,
+        preparedRestore,
+        onProgress,
       );
+      dispatch(setSettings(settings));
+      dispatch(setCategories(categories));
       dispatch(
         backupDatabaseApi.util.invalidateTags([...LEDGER_TAGS, 'UndoCopy']),
       );

@@ -1,5 +1,6 @@
 import {createAction, createReducer, type Reducer} from '@reduxjs/toolkit';
 import type {LocalDate} from '../domain/dates/localDate';
+import type {Category} from '../domain/entries/category';
 import type {Entitlement} from '../domain/membership/tiers';
 import type {Preferences, RegionSettings, Settings} from '../domain/settings';
 
@@ -9,6 +10,8 @@ import type {Preferences, RegionSettings, Settings} from '../domain/settings';
  */
 export interface SessionState {
   settings: Settings;
+  /** Archived ones too, by type and sortOrder. */
+  categories: Category[];
   preferences: Preferences;
   entitlement: Entitlement;
   region: RegionSettings;
@@ -16,6 +19,7 @@ export interface SessionState {
 }
 
 export const setSettings = createAction<Settings>('session/setSettings');
+export const setCategories = createAction<Category[]>('session/setCategories');
 export const setPreferences = createAction<Preferences>(
   'session/setPreferences',
 );
@@ -32,6 +36,9 @@ export function createSessionReducer(
     builder
       .addCase(setSettings, (state, {payload}) => {
         state.settings = payload;
+      })
+      .addCase(setCategories, (state, {payload}) => {
+        state.categories = payload;
       })
       .addCase(setPreferences, (state, {payload}) => {
         state.preferences = payload;

@@ -37,7 +37,7 @@ const ledger = {
 
 async function restoreNewestBackup(device: BackupDevice) {
   const [file] = await listBackupFiles(device);
-  const settings = await applyRestore(
+  const {settings} = await applyRestore(
     device,
     await prepareRestore(device, file),
   );
@@ -147,7 +147,9 @@ describe('restore', () => {
     await runToCompletion(restoreNewestBackup(device));
     const preparedUndo = await runToCompletion(prepareUndo(device));
 
-    const settings = await runToCompletion(applyRestore(device, preparedUndo));
+    const {settings} = await runToCompletion(
+      applyRestore(device, preparedUndo),
+    );
 
     expect(settings.installationId).toBe('newphone01');
   });

@@ -7,6 +7,7 @@ import {
   type ProgressListener,
   scaleProgress,
 } from '../../domain/backup/slices';
+import type {Category} from '../../domain/entries/category';
 import type {Settings} from '../../domain/settings';
 import {assertOnline} from '../connectivity/connectivity';
 import type {BackupContext} from './backupContext';
@@ -47,17 +48,17 @@ export async function prepareRestore(
 }
 
 /**
- * Replaces the ledger and returns the new settings. The undo copy is made inside
- * the transaction, so no write can fall between the copy and the replacement.
- * Earlier copies stay, so each of several restores can be undone in turn.
+ * Replaces the ledger. The undo copy is made inside the transaction, so no write
+ * can fall between the copy and the replacement. Earlier copies stay, so each of
+ * several restores can be undone in turn.
  */
 export function applyRestore(
   {database, services}: BackupContext,
   {source, ledger}: PreparedRestore,
   onProgress: ProgressListener = ignoreProgress,
-): Promise<Settings> {
+): Promise<{settings: Settings; categories: Category[]}> {
   return database.runTransaction(async repositories => {
-    const {backupRecords, settings} = repositories;
+    const {backupRecords, categories, settings} = repositories;
     // During onboarding there is no earlier ledger to return to.
     const {isOnboarded} = await settings.getSettings();
     if (source.kind === 'undo') {
@@ -74,9 +75,12 @@ export function applyRestore(
       ledger,
       scaleProgress(onProgress, 0.6, 1),
     );
-    return settings.updateSettings({
-      isOnboarded: true,
-      installationId: source.installationId,
-    });
+    return {
+      settings: await settings.updateSettings({
+        isOnboarded: true,
+        installationId: source.installationId,
+      }),
+      categories: await categories.listAll(),
+    };
   });
 }
