@@ -19,6 +19,7 @@ import {
   buildIncomeSource,
 } from './builders';
 import {generateEntries} from './generateEntries';
+import {buildLargeLedger} from './largeLedger';
 import type {SampleLedger} from './sampleLedger';
 
 const LONG_NAME = 'Weekend trips with the whole family 2027';
@@ -134,29 +135,6 @@ function buildDemoLedger(now: LocalDateTime): SampleLedger {
         {categoryId: 'sideWork', amountMinor: 4000, note: 'Logo touch-up'},
       ]),
     ],
-  };
-}
-
-/** Returns entryCount entries over the dayCount days that end on today. */
-export function buildLargeLedger(
-  today: string,
-  {
-    entryCount,
-    dayCount,
-    seed,
-  }: {entryCount: number; dayCount: number; seed: number},
-): Required<Pick<SampleLedger, 'incomeSources' | 'fixedCosts' | 'entries'>> {
-  const startDate = addDays(today, 1 - dayCount);
-  return {
-    incomeSources: [
-      buildIncomeSource({amountMinor: 3_400_000, cycle: 'monthly', startDate}),
-    ],
-    fixedCosts: [buildFixedCost({startDate})],
-    entries: generateEntries(
-      {firstDate: startDate, lastDate: today},
-      entryCount,
-      seed,
-    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import type {LocalDate} from '../domain/dates/localDate';
+import type {DateRange, LocalDate} from '../domain/dates/localDate';
 import type {EntryFilter} from '../domain/entries/entryFilter';
 import type {EntryTotals} from '../domain/reports/ledgerAggregate';
 import {buildWhereClause} from './entryFilterSql';
@@ -8,7 +8,7 @@ import {selectRow} from './sqlHelpers';
 export interface EntryTotalsRepository {
   sumMatching(filter: EntryFilter): Promise<EntryTotals>;
   sumByDate(filter: EntryFilter): Promise<Record<LocalDate, EntryTotals>>;
-  sumByCategory(filter: EntryFilter): Promise<Record<string, number>>;
+  sumByCategory(range: DateRange): Promise<Record<string, number>>;
   /** Counts the latest entryCount entries by category. */
   countLatestByCategory(entryCount: number): Promise<Record<string, number>>;
   /** Returns null when there are no entries. */
@@ -47,15 +47,17 @@ export function createEntryTotalsRepository(
       );
     },
 
-    async sumByCategory(filter) {
-      const where = buildWhereClause(filter);
+    async sumByCategory({firstDate, lastDate}) {
+      // One index range for each category avoids the sort that GROUP BY would need.
       const rows = await connection.execute<{
         categoryId: string;
         amountMinor: number;
       }>(
-        `SELECT categoryId, TOTAL(amountMinor) AS amountMinor
-         FROM entries ${where.sql} GROUP BY categoryId`,
-        where.parameters,
+        `SELECT id AS categoryId, (
+          SELECT TOTAL(amountMinor) FROM entries
+            WHERE categoryId = categories.id AND localDate BETWEEN ? AND ?
+        ) AS amountMinor FROM categories`,
+        [firstDate, lastDate],
       );
       return Object.fromEntries(
         rows.map(row => [row.categoryId, row.amountMinor]),

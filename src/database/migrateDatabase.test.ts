@@ -1,15 +1,18 @@
 import {readFileSync} from 'node:fs';
 import initSqlJs from 'sql.js';
 import {createSqlJsConnection} from '../../dev/fakes/sqlJsConnection';
+import {dumpTables} from '../../test/sqlFailureInjection';
 import {openDatabase} from './database';
 import {createRepositories} from './repositories';
 
-async function loadVersion1() {
+async function loadVersion(schemaVersion: number) {
   const sqlJs = await initSqlJs();
   const file = new sqlJs.Database();
   file.exec(
     readFileSync(
-      require.resolve('../../test/fixtures/databaseVersion1.sql'),
+      require.resolve(
+        `../../test/fixtures/databaseVersion${schemaVersion}.sql`,
+      ),
       'utf8',
     ),
   );
@@ -17,7 +20,7 @@ async function loadVersion1() {
 }
 
 async function migrateVersion1() {
-  const {connection} = await loadVersion1();
+  const {connection} = await loadVersion(1);
   await openDatabase(connection);
   return {connection, ...createRepositories(connection)};
 }
@@ -85,8 +88,8 @@ describe('a version 1 database', () => {
     ).toEqual([{normalizedNote: 'cafe ole'}]);
   });
 
-  it('is unchanged when the last migration fails', async () => {
-    const {file, connection} = await loadVersion1();
+  it('is unchanged when a later migration fails', async () => {
+    const {file, connection} = await loadVersion(1);
     file.exec(
       "CREATE TRIGGER failUpdate BEFORE UPDATE ON entries BEGIN SELECT RAISE(ABORT, 'Injected failure'); END",
     );
@@ -98,9 +101,20 @@ describe('a version 1 database', () => {
   });
 });
 
+describe('a version 3 database', () => {
+  it('keeps every row of every table', async () => {
+    const {connection} = await loadVersion(3);
+    const expectedTables = await dumpTables(connection);
+
+    await openDatabase(connection);
+
+    expect(await dumpTables(connection)).toEqual(expectedTables);
+  });
+});
+
 describe('a database from a later release', () => {
   it('is refused untouched', async () => {
-    const {file, connection} = await loadVersion1();
+    const {file, connection} = await loadVersion(1);
     file.exec('PRAGMA user_version = 99');
     const expectedBytes = file.export();
 

@@ -2,12 +2,18 @@ import {AppError} from '../domain/AppError';
 import {createLedger} from './migrations/001CreateLedger';
 import {addFixedCostsAndWorkDays} from './migrations/002AddFixedCostsAndWorkDays';
 import {addNormalizedNotes} from './migrations/003AddNormalizedNotes';
+import {coverCategoryTotals} from './migrations/004CoverCategoryTotals';
 import {runInTransaction} from './runInTransaction';
 import type {SqlConnection} from './sqlConnection';
 import {selectRow} from './sqlHelpers';
 
 /** Append only: PRAGMA user_version counts the migrations already applied. */
-const MIGRATIONS = [createLedger, addFixedCostsAndWorkDays, addNormalizedNotes];
+const MIGRATIONS = [
+  createLedger,
+  addFixedCostsAndWorkDays,
+  addNormalizedNotes,
+  coverCategoryTotals,
+];
 
 /** Throws an AppError with code 'databaseTooNew' if a later release wrote the file. */
 export async function readSchemaVersion(

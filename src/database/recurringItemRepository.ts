@@ -42,21 +42,33 @@ export function createRecurringItemRepository<
   mapping: RecurringItemMapping<Item, PeriodRow>,
 ): RecurringItemRepository<Item> {
   const {itemTable, itemColumns, periodTable, periodColumns} = mapping;
+
+  async function readPeriodRowsByItemId(): Promise<Map<string, PeriodRow[]>> {
+    const rows = await connection.execute<{itemId: string}>(
+      `SELECT itemId, ${periodColumns.join()} FROM ${periodTable}
+        ORDER BY itemId, periodIndex`,
+    );
+    const rowsByItemId = new Map<string, PeriodRow[]>();
+    for (const {itemId, ...periodRow} of rows) {
+      const periodRows = rowsByItemId.get(itemId) ?? [];
+      periodRows.push(periodRow as PeriodRow);
+      rowsByItemId.set(itemId, periodRows);
+    }
+    return rowsByItemId;
+  }
+
   return {
     async listAll() {
       const itemRows = await connection.execute<Omit<Item, 'periods'>>(
         `SELECT ${itemColumns.join()} FROM ${itemTable} ORDER BY createdAt, id`,
       );
-      const items: Item[] = [];
-      for (const itemRow of itemRows) {
-        const periodRows = await connection.execute<PeriodRow>(
-          `SELECT ${periodColumns.join()} FROM ${periodTable}
-           WHERE itemId = ? ORDER BY periodIndex`,
-          [itemRow.id],
-        );
-        items.push(mapping.convertFromRows(itemRow, periodRows));
-      }
-      return items;
+      const periodRowsByItemId = await readPeriodRowsByItemId();
+      return itemRows.map(itemRow =>
+        mapping.convertFromRows(
+          itemRow,
+          periodRowsByItemId.get(itemRow.id) ?? [],
+        ),
+      );
     },
 
     async saveItem(item) {

@@ -1,5 +1,5 @@
-import {readLedgerAggregate} from '../database/operations/readLedgerAggregate';
-import {getDayRange, type LocalDate} from '../domain/dates/localDate';
+import {readDailyAggregate} from '../database/operations/readLedgerAggregate';
+import type {LocalDate} from '../domain/dates/localDate';
 import {
   type CategoryTrend,
   createCategoryTrend,
@@ -17,20 +17,12 @@ export const categoryTrendApi = databaseApi.injectEndpoints({
       queryFn: createTransactionFn(
         async (repositories, {categoryId, today}) => {
           const range = getCategoryTrendRange(today);
-          // A one-day range avoids aggregating a year of the other categories.
-          const ledger = await readLedgerAggregate(
+          const aggregate = await readDailyAggregate(
             repositories,
-            getDayRange(today),
+            {range, categoryId},
             today,
           );
-          const totalsByDate = await repositories.entryTotals.sumByDate({
-            range,
-            categoryId,
-          });
-          return createCategoryTrend(
-            {...ledger, range, totalsByDate},
-            categoryId,
-          );
+          return createCategoryTrend(aggregate, categoryId);
         },
       ),
       providesTags: LEDGER_TAGS,

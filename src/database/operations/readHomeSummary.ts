@@ -7,7 +7,7 @@ import {
   summarizeHome,
 } from '../../domain/reports/homeSummary';
 import type {Repositories} from '../repositories';
-import {readLedgerAggregate} from './readLedgerAggregate';
+import {addCategoryTotals, readDailyAggregate} from './readLedgerAggregate';
 
 export async function readHomeSummary(
   repositories: Repositories,
@@ -15,14 +15,22 @@ export async function readHomeSummary(
 ): Promise<HomeSummary> {
   const {entries, entryTotals} = repositories;
   const todayRange = getDayRange(today);
+  const recentAggregate = await readDailyAggregate(
+    repositories,
+    {range: getHomeRange(today)},
+    today,
+  );
   return summarizeHome({
-    todayLedger: await readLedgerAggregate(repositories, todayRange, today),
+    recentAggregate,
+    todayLedger: await addCategoryTotals(repositories, {
+      ...recentAggregate,
+      range: todayRange,
+    }),
     latestEntries: await entries.listPage(
       {range: todayRange},
       null,
       LATEST_ENTRY_COUNT,
     ),
-    totalsByDate: await entryTotals.sumByDate({range: getHomeRange(today)}),
     entryCountsByCategoryId:
       await entryTotals.countLatestByCategory(RANKED_ENTRY_COUNT),
   });

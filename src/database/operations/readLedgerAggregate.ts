@@ -1,22 +1,24 @@
 import type {DateRange, LocalDate} from '../../domain/dates/localDate';
 import {getCurrency} from '../../domain/money/currencies';
 import {
+  type DailyAggregate,
   findTrackingStartDate,
   type LedgerAggregate,
 } from '../../domain/reports/ledgerAggregate';
 import type {Repositories} from '../repositories';
 
-export async function readLedgerAggregate(
+/** With categoryId, totalsByDate holds only the entries of that category. */
+export async function readDailyAggregate(
   repositories: Repositories,
-  range: DateRange,
+  filter: {range: DateRange; categoryId?: string},
   today: LocalDate,
-): Promise<LedgerAggregate> {
+): Promise<DailyAggregate> {
   const {currencyCode, storedMinorDigits} =
     await repositories.settings.getSettings();
   const incomeSources = await repositories.incomeSources.listAll();
   const fixedCosts = await repositories.fixedCosts.listAll();
   return {
-    range,
+    range: filter.range,
     today,
     trackingStartDate: findTrackingStartDate(
       [...incomeSources, ...fixedCosts],
@@ -26,12 +28,31 @@ export async function readLedgerAggregate(
       minorDigits: getCurrency(currencyCode).minorDigits,
       storedMinorDigits,
     },
-    categories: await repositories.categories.listAll(),
     incomeSources,
     fixedCosts,
-    totalsByDate: await repositories.entryTotals.sumByDate({range}),
-    amountMinorByCategoryId: await repositories.entryTotals.sumByCategory({
-      range,
-    }),
+    totalsByDate: await repositories.entryTotals.sumByDate(filter),
   };
+}
+
+/** Adds the categories, and their totals over aggregate.range. */
+export async function addCategoryTotals(
+  {categories, entryTotals}: Repositories,
+  aggregate: DailyAggregate,
+): Promise<LedgerAggregate> {
+  return {
+    ...aggregate,
+    categories: await categories.listAll(),
+    amountMinorByCategoryId: await entryTotals.sumByCategory(aggregate.range),
+  };
+}
+
+export async function readLedgerAggregate(
+  repositories: Repositories,
+  range: DateRange,
+  today: LocalDate,
+): Promise<LedgerAggregate> {
+  return addCategoryTotals(
+    repositories,
+    await readDailyAggregate(repositories, {range}, today),
+  );
 }

@@ -1,5 +1,5 @@
 import {gunzipSync} from 'node:zlib';
-import {buildLargeLedger} from '../../../dev/samples/scenarios';
+import {buildLargeLedger} from '../../../dev/samples/largeLedger';
 import {compressDocument, runToCompletion} from '../../../test/backupHelpers';
 import version2 from '../../../test/fixtures/backupVersion2.json';
 import {DEFAULT_CATEGORIES} from '../../data/defaultCategories';

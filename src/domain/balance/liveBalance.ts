@@ -6,7 +6,7 @@ import {
   roundAmount,
 } from '../money/precision';
 import {summarizeDay} from '../reports/daySummary';
-import type {LedgerAggregate} from '../reports/ledgerAggregate';
+import type {DailyAggregate} from '../reports/ledgerAggregate';
 import {calculateBarScale} from './barScale';
 import {
   calculateEarnedAmount,
@@ -31,13 +31,16 @@ export interface LiveBalance {
   scaleMinor: number;
 }
 
-export function createLiveDay(ledger: LedgerAggregate): LiveDay {
-  const {extraIncomeMinor, spentMinor} = summarizeDay(ledger, ledger.today);
+export function createLiveDay(aggregate: DailyAggregate): LiveDay {
+  const {extraIncomeMinor, spentMinor} = summarizeDay(
+    aggregate,
+    aggregate.today,
+  );
   return {
-    windows: listEarningWindows(ledger.incomeSources, ledger.today),
+    windows: listEarningWindows(aggregate.incomeSources, aggregate.today),
     extraIncomeMinor,
     spentMinor,
-    precision: ledger.precision,
+    precision: aggregate.precision,
   };
 }
 

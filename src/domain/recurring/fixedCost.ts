@@ -1,7 +1,7 @@
 import {countDays, type DateRange} from '../dates/localDate';
 import {sumBy} from '../sumBy';
 import {calculateDailyAmount, type CycleTerms} from './cycle';
-import {intersectPeriod, type Period} from './periods';
+import {intersectPeriod, listPeriodsIn, type Period} from './periods';
 import type {RecurringItem} from './recurringItem';
 
 export type FixedCostPeriod = Period<CycleTerms>;
@@ -17,7 +17,7 @@ export function calculateFixedCostShare(
   range: DateRange,
 ): number {
   return sumBy(
-    fixedCost.periods,
+    listPeriodsIn(fixedCost.periods, range),
     period =>
       countDays(intersectPeriod(period, range)) * calculateDailyAmount(period),
   );

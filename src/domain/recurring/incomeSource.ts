@@ -2,7 +2,7 @@ import {countWeekdays, type DateRange} from '../dates/localDate';
 import type {ClockTime} from '../dates/localTime';
 import {sumBy} from '../sumBy';
 import {calculateDailyAmount, type CycleTerms} from './cycle';
-import {intersectPeriod, type Period} from './periods';
+import {intersectPeriod, listPeriodsIn, type Period} from './periods';
 import type {RecurringItem} from './recurringItem';
 
 export type CountingWindow = 'allDay24h' | 'workHours';
@@ -38,7 +38,7 @@ export function calculateSourceEarnings(
   range: DateRange,
 ): number {
   return sumBy(
-    source.periods,
+    listPeriodsIn(source.periods, range),
     period =>
       countWeekdays(intersectPeriod(period, range), period.workDays) *
       calculateWorkDayAmount(period),

@@ -64,6 +64,17 @@ export function intersectPeriod(
   };
 }
 
+/** Returns the periods that cover at least one day of range. */
+export function listPeriodsIn<Terms>(
+  periods: readonly Period<Terms>[],
+  range: DateRange,
+): Period<Terms>[] {
+  return periods.filter(period => {
+    const firstDate = getLaterDate(period.startDate, range.firstDate);
+    return firstDate <= range.lastDate && !hasEndedBy(period, firstDate);
+  });
+}
+
 export function hasDaysBefore(
   periods: readonly PeriodDates[],
   date: LocalDate,

@@ -49,28 +49,28 @@ function findBestMonth(months: readonly AnnualMonth[]): AnnualMonth | null {
   return candidates.find(month => month.balanceMinor === highestMinor) ?? null;
 }
 
-/** ledger.range must be one calendar year. */
-export function createAnnualSummary(ledger: LedgerAggregate): AnnualSummary {
-  const year = getYear(ledger.range.firstDate);
+/** aggregate.range must be one calendar year. */
+export function createAnnualSummary(aggregate: LedgerAggregate): AnnualSummary {
+  const year = getYear(aggregate.range.firstDate);
   const months = listMonths(year).map(month => {
     const range = getMonthRange(month);
     return {
-      ...summarizeRange(ledger, range),
+      ...summarizeRange(aggregate, range),
       month,
-      days: summarizeDays(ledger, range),
+      days: summarizeDays(aggregate, range),
     };
   });
   const days = months.flatMap(month => month.days);
   return {
-    ...summarizeRange(ledger, ledger.range),
+    ...summarizeRange(aggregate, aggregate.range),
     ...countDaysBySign(days),
     year,
     months,
     longestStreakDayCount: countLongestStreak(days),
     bestMonth: findBestMonth(months),
     topCategories: listCategoryShares(
-      calculateExpenseMix(ledger),
-      ledger.categories,
+      calculateExpenseMix(aggregate),
+      aggregate.categories,
     ).slice(0, TOP_CATEGORY_COUNT),
   };
 }

@@ -7,7 +7,7 @@ import {
   type YearMonth,
 } from '../dates/localDate';
 import {sumBy} from '../sumBy';
-import type {LedgerAggregate} from './ledgerAggregate';
+import type {DailyAggregate} from './ledgerAggregate';
 import {type RangeSummary, summarizeRange} from './rangeSummary';
 
 const TREND_MONTH_COUNT = 12;
@@ -38,10 +38,10 @@ export function getCategoryTrendRange(today: LocalDate): DateRange {
 }
 
 function summarizeCategory(
-  categoryLedger: LedgerAggregate,
+  categoryAggregate: DailyAggregate,
   range: DateRange,
 ): CategorySummary {
-  const summary = summarizeRange(categoryLedger, range);
+  const summary = summarizeRange(categoryAggregate, range);
   // A category has one type, so one of the two terms is always 0.
   return {
     ...summary,
@@ -50,31 +50,37 @@ function summarizeCategory(
 }
 
 /**
- * ledger.range must be getCategoryTrendRange(ledger.today), and
- * ledger.totalsByDate must hold only the entries of categoryId.
+ * aggregate.range must be getCategoryTrendRange(aggregate.today), and
+ * aggregate.totalsByDate must hold only the entries of categoryId.
  */
 export function createCategoryTrend(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   categoryId: string,
 ): CategoryTrend {
-  const categoryLedger = {
-    ...ledger,
+  const categoryAggregate = {
+    ...aggregate,
     incomeSources: [],
-    fixedCosts: ledger.fixedCosts.filter(
+    fixedCosts: aggregate.fixedCosts.filter(
       fixedCost => fixedCost.categoryId === categoryId,
     ),
   };
   const months = Array.from({length: TREND_MONTH_COUNT}, (_, monthIndex) => {
-    const month = addMonths(getYearMonth(ledger.range.firstDate), monthIndex);
-    return {...summarizeCategory(categoryLedger, getMonthRange(month)), month};
+    const month = addMonths(
+      getYearMonth(aggregate.range.firstDate),
+      monthIndex,
+    );
+    return {
+      ...summarizeCategory(categoryAggregate, getMonthRange(month)),
+      month,
+    };
   });
-  const trackingStartDate = ledger.trackingStartDate ?? ledger.today;
+  const trackingStartDate = aggregate.trackingStartDate ?? aggregate.today;
   const fullMonths = months.filter(
     ({month, isInProgress}) =>
       !isInProgress && getMonthRange(month).firstDate >= trackingStartDate,
   );
   return {
-    ...summarizeCategory(categoryLedger, ledger.range),
+    ...summarizeCategory(categoryAggregate, aggregate.range),
     months,
     monthlyAverageMinor:
       fullMonths.length === 0

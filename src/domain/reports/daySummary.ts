@@ -8,7 +8,7 @@ import {type AmountSign, getAmountSign} from '../money/precision';
 import {
   type EntryTotals,
   getTrackedRange,
-  type LedgerAggregate,
+  type DailyAggregate,
 } from './ledgerAggregate';
 import {calculateAccruals, combineTotals, type Totals} from './totals';
 
@@ -34,14 +34,17 @@ const NO_ENTRIES: EntryTotals = {
   entryCount: 0,
 };
 
-function getDayStatus(ledger: LedgerAggregate, date: LocalDate): DayStatus {
-  if (date > ledger.today) {
+function getDayStatus(aggregate: DailyAggregate, date: LocalDate): DayStatus {
+  if (date > aggregate.today) {
     return 'future';
   }
-  if (ledger.trackingStartDate === null || date < ledger.trackingStartDate) {
+  if (
+    aggregate.trackingStartDate === null ||
+    date < aggregate.trackingStartDate
+  ) {
     return 'untracked';
   }
-  return date === ledger.today ? 'inProgress' : 'finished';
+  return date === aggregate.today ? 'inProgress' : 'finished';
 }
 
 function getShadeLevel(balanceMinor: number, earnedMinor: number): ShadeLevel {
@@ -61,22 +64,22 @@ export function isDayTracked({status}: Pick<DaySummary, 'status'>): boolean {
 
 /** Today counts with its full-day earnings. */
 export function summarizeDay(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   date: LocalDate,
 ): DaySummary {
   const totals = combineTotals(
-    calculateAccruals(ledger, getTrackedRange(ledger, getDayRange(date))),
-    ledger.totalsByDate[date] ?? NO_ENTRIES,
-    ledger.precision,
+    calculateAccruals(aggregate, getTrackedRange(aggregate, getDayRange(date))),
+    aggregate.totalsByDate[date] ?? NO_ENTRIES,
+    aggregate.precision,
   );
-  const status = getDayStatus(ledger, date);
+  const status = getDayStatus(aggregate, date);
   const {balanceMinor} = totals;
   const isShaded = isDayTracked({status}) && balanceMinor !== 0;
   return {
     ...totals,
     date,
     status,
-    sign: getAmountSign(balanceMinor, ledger.precision),
+    sign: getAmountSign(balanceMinor, aggregate.precision),
     shadeLevel: isShaded
       ? getShadeLevel(balanceMinor, totals.earnedMinor)
       : null,
@@ -84,10 +87,10 @@ export function summarizeDay(
 }
 
 export function summarizeDays(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   range: DateRange,
 ): DaySummary[] {
-  return listDates(range).map(date => summarizeDay(ledger, date));
+  return listDates(range).map(date => summarizeDay(aggregate, date));
 }
 
 /** Counts finished days only. */

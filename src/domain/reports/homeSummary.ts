@@ -14,7 +14,7 @@ import {
 import {type Category, listSelectableCategories} from '../entries/category';
 import type {Entry} from '../entries/entry';
 import {type DaySummary, summarizeDay, summarizeDays} from './daySummary';
-import type {LedgerAggregate} from './ledgerAggregate';
+import type {DailyAggregate, LedgerAggregate} from './ledgerAggregate';
 import {calculateIncomeMix, type MixSlice} from './mix';
 import {calculateMonthOutlook, type MonthOutlook} from './monthOutlook';
 import {calculateTotals} from './totals';
@@ -41,7 +41,7 @@ export interface HomeSummary {
 
 interface HomeInput extends Pick<HomeSummary, 'todayLedger' | 'latestEntries'> {
   /** Covers getHomeRange(today). */
-  totalsByDate: LedgerAggregate['totalsByDate'];
+  recentAggregate: DailyAggregate;
   entryCountsByCategoryId: Record<string, number>;
 }
 
@@ -71,14 +71,9 @@ function listFrequentCategories({
 }
 
 export function summarizeHome(input: HomeInput): HomeSummary {
-  const {todayLedger, latestEntries, totalsByDate} = input;
+  const {todayLedger, recentAggregate, latestEntries} = input;
   const {today} = todayLedger;
   const {entryCount, fixedCostMinor} = summarizeDay(todayLedger, today);
-  const recentLedger = {
-    ...todayLedger,
-    range: getHomeRange(today),
-    totalsByDate,
-  };
   const trendRange = getTrendRange(today);
   return {
     todayLedger,
@@ -87,9 +82,10 @@ export function summarizeHome(input: HomeInput): HomeSummary {
     entryCount,
     fixedCostMinor,
     frequentCategories: listFrequentCategories(input),
-    trendDays: summarizeDays(recentLedger, trendRange),
-    trendBalanceMinor: calculateTotals(recentLedger, trendRange).balanceMinor,
-    outlook: calculateMonthOutlook(recentLedger),
+    trendDays: summarizeDays(recentAggregate, trendRange),
+    trendBalanceMinor: calculateTotals(recentAggregate, trendRange)
+      .balanceMinor,
+    outlook: calculateMonthOutlook(recentAggregate),
   };
 }
 

@@ -1,6 +1,5 @@
 import {
   addDays,
-  countDays,
   type DateRange,
   EARLIEST_DATE,
   getMonthRange,
@@ -10,7 +9,7 @@ import {
   type LocalDate,
 } from '../dates/localDate';
 import {MS_PER_HOUR} from '../dates/localTime';
-import {intersectPeriod} from '../recurring/periods';
+import {listPeriodsIn} from '../recurring/periods';
 import {type CategoryShare, listCategoryShares} from './categoryShares';
 import {sumCountedMs} from './countedHours';
 import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
@@ -72,20 +71,19 @@ export function calculateEarningMs(
   return (amountMinor / hourlyRateMinor) * MS_PER_HOUR;
 }
 
-/** Covers ledger.range. Today counts with its full earnings and its full hours. */
-export function createInsights(ledger: LedgerAggregate): Insights {
-  const {categories, incomeSources} = ledger;
-  const summary = summarizeRange(ledger, ledger.range);
+/** Covers aggregate.range. Today counts with its full earnings and its full hours. */
+export function createInsights(aggregate: LedgerAggregate): Insights {
+  const {categories, incomeSources} = aggregate;
+  const summary = summarizeRange(aggregate, aggregate.range);
   const {earnedMinor, extraIncomeMinor, incomeMinor} = summary;
-  const trackedRange = getTrackedRange(ledger, ledger.range);
+  const trackedRange = getTrackedRange(aggregate, aggregate.range);
   const countedMs = sumCountedMs(incomeSources, trackedRange);
-  const incomeMix = calculateIncomeMix(ledger);
+  const incomeMix = calculateIncomeMix(aggregate);
   return {
     ...summary,
     countedMs,
     hasAllDayWindow: incomeSources
-      .flatMap(source => source.periods)
-      .filter(period => countDays(intersectPeriod(period, trackedRange)) > 0)
+      .flatMap(source => listPeriodsIn(source.periods, trackedRange))
       .some(period => period.window === 'allDay24h'),
     hourlyRateMinor:
       earnedMinor === 0 ? null : earnedMinor / (countedMs / MS_PER_HOUR),
@@ -94,6 +92,9 @@ export function createInsights(ledger: LedgerAggregate): Insights {
       .filter(slice => incomeSources.some(source => source.id === slice.id))
       .map(slice => ({...slice, ratio: slice.amountMinor / incomeMinor})),
     extraIncomeShares: listCategoryShares(incomeMix, categories),
-    expenseShares: listCategoryShares(calculateExpenseMix(ledger), categories),
+    expenseShares: listCategoryShares(
+      calculateExpenseMix(aggregate),
+      categories,
+    ),
   };
 }

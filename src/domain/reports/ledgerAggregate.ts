@@ -17,19 +17,22 @@ export interface EntryTotals {
   entryCount: number;
 }
 
-/** The input of every report: one range of the ledger, with entries aggregated. */
-export interface LedgerAggregate {
+/** One range of the ledger, with its entries totalled by date. */
+export interface DailyAggregate {
   range: DateRange;
   today: LocalDate;
   /** The first day of the whole ledger, or null when the ledger is empty. */
   trackingStartDate: LocalDate | null;
   precision: AmountPrecision;
-  categories: Category[];
   incomeSources: IncomeSource[];
   fixedCosts: FixedCost[];
   /** Only dates with entries have a key. */
   totalsByDate: Record<LocalDate, EntryTotals>;
-  /** Only categories with entries in range have a key. */
+}
+
+/** The input of the reports that also divide the range by category. */
+export interface LedgerAggregate extends DailyAggregate {
+  categories: Category[];
   amountMinorByCategoryId: Record<string, number>;
 }
 
@@ -47,14 +50,14 @@ export function findTrackingStartDate(
 
 /** Returns the days of range from the start of tracking through today. */
 export function getTrackedRange(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   range: DateRange,
 ): DateRange {
   return {
     firstDate: getLaterDate(
       range.firstDate,
-      ledger.trackingStartDate ?? ledger.today,
+      aggregate.trackingStartDate ?? aggregate.today,
     ),
-    lastDate: getEarlierDate(range.lastDate, ledger.today),
+    lastDate: getEarlierDate(range.lastDate, aggregate.today),
   };
 }

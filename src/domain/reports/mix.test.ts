@@ -49,6 +49,20 @@ describe('calculateExpenseMix', () => {
     ]);
   });
 
+  it('rounds 12.50 and 12.50 to 13 and 12 when no decimals are shown', async () => {
+    const ledger = await readTenDays({
+      entries: ['food', 'fun'].map(categoryId =>
+        buildEntry({localDate: '2027-01-02', categoryId, amountMinor: 1250}),
+      ),
+    });
+    const precision = {minorDigits: 0, storedMinorDigits: 2};
+
+    expect(listAmounts(calculateExpenseMix({...ledger, precision}))).toEqual([
+      ['Food', 1300],
+      ['Fun', 1200],
+    ]);
+  });
+
   it('keeps an archived category', async () => {
     const ledger = await readTenDays({
       categories: DEFAULT_CATEGORIES.map(category => ({

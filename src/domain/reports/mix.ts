@@ -19,12 +19,15 @@ export interface MixSlice {
 }
 
 /** Rounds the running total, so that the slices add up to the rounded total. */
-function roundSlices(ledger: LedgerAggregate, slices: MixSlice[]): MixSlice[] {
+function roundSlices(
+  aggregate: LedgerAggregate,
+  slices: MixSlice[],
+): MixSlice[] {
   let runningTotalMinor = 0;
   return slices.map(slice => {
-    const previousMinor = roundAmount(runningTotalMinor, ledger.precision);
+    const previousMinor = roundAmount(runningTotalMinor, aggregate.precision);
     runningTotalMinor += slice.amountMinor;
-    const roundedMinor = roundAmount(runningTotalMinor, ledger.precision);
+    const roundedMinor = roundAmount(runningTotalMinor, aggregate.precision);
     return {...slice, amountMinor: roundedMinor - previousMinor};
   });
 }
@@ -36,50 +39,64 @@ function rankSlices(slices: MixSlice[]): MixSlice[] {
 }
 
 function listCategorySlices(
-  ledger: LedgerAggregate,
+  aggregate: LedgerAggregate,
   type: EntryType,
 ): MixSlice[] {
-  const trackedRange = getTrackedRange(ledger, ledger.range);
-  const fixedCostSlices = ledger.categories
-    .filter(category => category.type === type)
-    .map(({id, name, color}) => ({
-      id,
-      label: name,
-      color,
-      amountMinor: sumBy(
-        ledger.fixedCosts.filter(fixedCost => fixedCost.categoryId === id),
-        fixedCost => calculateFixedCostShare(fixedCost, trackedRange),
-      ),
-    }));
-  return roundSlices(ledger, fixedCostSlices).map(slice => ({
+  const trackedRange = getTrackedRange(aggregate, aggregate.range);
+  const categories = aggregate.categories.filter(
+    category => category.type === type,
+  );
+  const listSlices = (getAmountMinor: (id: string) => number): MixSlice[] =>
+    roundSlices(
+      aggregate,
+      categories.map(({id, name, color}) => ({
+        id,
+        label: name,
+        color,
+        amountMinor: getAmountMinor(id),
+      })),
+    );
+  // The totals round fixed costs and entries separately, so the slices do too.
+  const fixedCostSlices = listSlices(id =>
+    sumBy(
+      aggregate.fixedCosts.filter(fixedCost => fixedCost.categoryId === id),
+      fixedCost => calculateFixedCostShare(fixedCost, trackedRange),
+    ),
+  );
+  const entrySlices = listSlices(
+    id => aggregate.amountMinorByCategoryId[id] ?? 0,
+  );
+  return entrySlices.map((slice, index) => ({
     ...slice,
-    amountMinor:
-      slice.amountMinor + (ledger.amountMinorByCategoryId[slice.id] ?? 0),
+    amountMinor: slice.amountMinor + (fixedCostSlices[index]?.amountMinor ?? 0),
   }));
 }
 
-/** Returns entries and fixed costs by category over ledger.range, largest first. */
-export function calculateExpenseMix(ledger: LedgerAggregate): MixSlice[] {
-  return rankSlices(listCategorySlices(ledger, 'expense'));
+/** Returns entries and fixed costs by category over aggregate.range, largest first. */
+export function calculateExpenseMix(aggregate: LedgerAggregate): MixSlice[] {
+  return rankSlices(listCategorySlices(aggregate, 'expense'));
 }
 
 /**
- * Returns earnings by source and extra income by category over ledger.range,
+ * Returns earnings by source and extra income by category over aggregate.range,
  * largest first. By default today counts with its full-day earnings.
  */
 export function calculateIncomeMix(
-  ledger: LedgerAggregate,
+  aggregate: LedgerAggregate,
   getEarnedMinor: (source: IncomeSource) => number = source =>
-    calculateSourceEarnings(source, getTrackedRange(ledger, ledger.range)),
+    calculateSourceEarnings(
+      source,
+      getTrackedRange(aggregate, aggregate.range),
+    ),
 ): MixSlice[] {
-  const sourceSlices = ledger.incomeSources.map((source, sourceIndex) => ({
+  const sourceSlices = aggregate.incomeSources.map((source, sourceIndex) => ({
     id: source.id,
     label: source.name,
     color: getIncomeSourceColor(sourceIndex),
     amountMinor: getEarnedMinor(source),
   }));
   return rankSlices([
-    ...roundSlices(ledger, sourceSlices),
-    ...listCategorySlices(ledger, 'extraIncome'),
+    ...roundSlices(aggregate, sourceSlices),
+    ...listCategorySlices(aggregate, 'extraIncome'),
   ]);
 }

@@ -5,7 +5,7 @@ import {
   getYearMonth,
 } from '../dates/localDate';
 import {roundAmount} from '../money/precision';
-import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
+import {getTrackedRange, type DailyAggregate} from './ledgerAggregate';
 import {calculateAccruals, calculateTotals, combineTotals} from './totals';
 
 export interface MonthOutlook {
@@ -22,19 +22,19 @@ export interface MonthOutlook {
   forecastMinor: number;
 }
 
-/** ledger.range must include the whole month of ledger.today. */
-export function calculateMonthOutlook(ledger: LedgerAggregate): MonthOutlook {
-  const monthRange = getMonthRange(getYearMonth(ledger.today));
-  const toDate = calculateTotals(ledger, monthRange);
+/** aggregate.range must include the whole month of aggregate.today. */
+export function calculateMonthOutlook(aggregate: DailyAggregate): MonthOutlook {
+  const monthRange = getMonthRange(getYearMonth(aggregate.today));
+  const toDate = calculateTotals(aggregate, monthRange);
   const wholeMonth = combineTotals(
-    calculateAccruals(ledger, monthRange),
+    calculateAccruals(aggregate, monthRange),
     toDate,
-    ledger.precision,
+    aggregate.precision,
   );
 
   const monthDayCount = countDays(monthRange);
-  const elapsedDayCount = getDayOfMonth(ledger.today);
-  const trackedDayCount = countDays(getTrackedRange(ledger, monthRange));
+  const elapsedDayCount = getDayOfMonth(aggregate.today);
+  const trackedDayCount = countDays(getTrackedRange(aggregate, monthRange));
   const averageDailyExpenseMinor =
     toDate.expenseMinor / Math.max(1, trackedDayCount);
   const remainingExpenseMinor =
@@ -52,7 +52,7 @@ export function calculateMonthOutlook(ledger: LedgerAggregate): MonthOutlook {
     hasFixedCosts: wholeMonth.fixedCostMinor > 0,
     forecastMinor: roundAmount(
       wholeMonth.balanceMinor - remainingExpenseMinor,
-      ledger.precision,
+      aggregate.precision,
     ),
   };
 }

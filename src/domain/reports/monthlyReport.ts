@@ -14,14 +14,14 @@ export interface MonthlyReport extends RangeSummary {
   incomeMix: MixSlice[];
 }
 
-/** ledger.range must be one calendar month. */
-export function createMonthlyReport(ledger: LedgerAggregate): MonthlyReport {
+/** aggregate.range must be one calendar month. */
+export function createMonthlyReport(aggregate: LedgerAggregate): MonthlyReport {
   return {
-    ...summarizeRange(ledger, ledger.range),
-    month: getYearMonth(ledger.range.firstDate),
-    days: summarizeDays(ledger, ledger.range),
-    expenseMix: calculateExpenseMix(ledger),
-    incomeMix: calculateIncomeMix(ledger),
+    ...summarizeRange(aggregate, aggregate.range),
+    month: getYearMonth(aggregate.range.firstDate),
+    days: summarizeDays(aggregate, aggregate.range),
+    expenseMix: calculateExpenseMix(aggregate),
+    incomeMix: calculateIncomeMix(aggregate),
   };
 }
 

@@ -1,5 +1,5 @@
 import {countDays, type DateRange} from '../dates/localDate';
-import {getTrackedRange, type LedgerAggregate} from './ledgerAggregate';
+import {getTrackedRange, type DailyAggregate} from './ledgerAggregate';
 import {calculateSavingsRate, calculateTotals, type Totals} from './totals';
 
 /** The headline figures that every report has. */
@@ -11,20 +11,20 @@ export interface RangeSummary extends Totals {
   isEmpty: boolean;
 }
 
-/** range must lie within ledger.range. */
+/** range must lie within aggregate.range. */
 export function summarizeRange(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   range: DateRange,
 ): RangeSummary {
-  const totals = calculateTotals(ledger, range);
+  const totals = calculateTotals(aggregate, range);
   const hasTrackedDays =
-    ledger.trackingStartDate !== null &&
-    countDays(getTrackedRange(ledger, range)) > 0;
+    aggregate.trackingStartDate !== null &&
+    countDays(getTrackedRange(aggregate, range)) > 0;
   return {
     ...totals,
     savingsRate: calculateSavingsRate(totals),
     isInProgress:
-      range.firstDate <= ledger.today && ledger.today <= range.lastDate,
+      range.firstDate <= aggregate.today && aggregate.today <= range.lastDate,
     isEmpty: !hasTrackedDays && totals.entryCount === 0,
   };
 }

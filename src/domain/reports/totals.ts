@@ -6,7 +6,7 @@ import {sumBy} from '../sumBy';
 import {
   type EntryTotals,
   getTrackedRange,
-  type LedgerAggregate,
+  type DailyAggregate,
 } from './ledgerAggregate';
 
 /** Amounts computed from periods, each rounded once for the whole range. */
@@ -25,18 +25,18 @@ export interface Totals extends Accruals, EntryTotals {
 
 /** Counts every day of range, future days too. */
 export function calculateAccruals(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   range: DateRange,
 ): Accruals {
-  const earnedMinor = sumBy(ledger.incomeSources, source =>
+  const earnedMinor = sumBy(aggregate.incomeSources, source =>
     calculateSourceEarnings(source, range),
   );
-  const fixedCostMinor = sumBy(ledger.fixedCosts, fixedCost =>
+  const fixedCostMinor = sumBy(aggregate.fixedCosts, fixedCost =>
     calculateFixedCostShare(fixedCost, range),
   );
   return {
-    earnedMinor: roundAmount(earnedMinor, ledger.precision),
-    fixedCostMinor: roundAmount(fixedCostMinor, ledger.precision),
+    earnedMinor: roundAmount(earnedMinor, aggregate.precision),
+    fixedCostMinor: roundAmount(fixedCostMinor, aggregate.precision),
   };
 }
 
@@ -45,16 +45,17 @@ export function calculateAccruals(
  * rounded too, so that the balance equals its displayed parts.
  */
 export function combineTotals(
-  accruals: Accruals,
+  {earnedMinor, fixedCostMinor}: Accruals,
   entries: EntryTotals,
   precision: AmountPrecision,
 ): Totals {
   const extraIncomeMinor = roundAmount(entries.extraIncomeMinor, precision);
   const expenseMinor = roundAmount(entries.expenseMinor, precision);
-  const incomeMinor = accruals.earnedMinor + extraIncomeMinor;
-  const spentMinor = accruals.fixedCostMinor + expenseMinor;
+  const incomeMinor = earnedMinor + extraIncomeMinor;
+  const spentMinor = fixedCostMinor + expenseMinor;
   return {
-    ...accruals,
+    earnedMinor,
+    fixedCostMinor,
     extraIncomeMinor,
     expenseMinor,
     entryCount: entries.entryCount,
@@ -65,24 +66,24 @@ export function combineTotals(
 }
 
 /**
- * Totals range, which must lie within ledger.range. Accruals stop after today,
+ * Totals range, which must lie within aggregate.range. Accruals stop after today,
  * which counts in full. Every entry counts, whatever its date.
  */
 export function calculateTotals(
-  ledger: LedgerAggregate,
+  aggregate: DailyAggregate,
   range: DateRange,
 ): Totals {
-  const days = Object.entries(ledger.totalsByDate)
+  const days = Object.entries(aggregate.totalsByDate)
     .filter(([date]) => date >= range.firstDate && date <= range.lastDate)
     .map(([, totals]) => totals);
   return combineTotals(
-    calculateAccruals(ledger, getTrackedRange(ledger, range)),
+    calculateAccruals(aggregate, getTrackedRange(aggregate, range)),
     {
       expenseMinor: sumBy(days, day => day.expenseMinor),
       extraIncomeMinor: sumBy(days, day => day.extraIncomeMinor),
       entryCount: sumBy(days, day => day.entryCount),
     },
-    ledger.precision,
+    aggregate.precision,
   );
 }
 
