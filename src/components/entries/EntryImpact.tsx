@@ -3,12 +3,13 @@ import {View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import {getEarningStatus} from '../../domain/balance/balanceStatus';
+import {describeEarningTime} from '../../domain/balance/earningTime';
 import {
-  addEntryToDay,
-  describeEarningTime,
+  addAmountToToday,
   type EntryAmount,
-  removeEntryFromDay,
+  removeAmountFromToday,
 } from '../../domain/balance/entryImpact';
+import {createLiveDay} from '../../domain/balance/liveBalance';
 import {formatDate} from '../../domain/dates/formatDate';
 import type {LocalDateTime} from '../../domain/dates/localTime';
 import {
@@ -38,12 +39,12 @@ export function EntryImpact({
 }: EntryImpactProps): ReactElement {
   const styles = useStyles();
   const {isMasked} = useAmountFormat();
-  const {liveDay, todayLedger} = homeSummary;
+  const {todayLedger} = homeSummary;
   const {localDate} = getDraftDateTime(draft, now);
-  const dayBefore =
+  const aggregateBefore =
     draft.original?.localDate === todayLedger.today
-      ? removeEntryFromDay(liveDay, draft.original)
-      : liveDay;
+      ? removeAmountFromToday(todayLedger, draft.original)
+      : todayLedger;
   const hasAmount = amount.amountMinor > 0;
   // Beside the typed amount, the earning time would reveal a hidden wage.
   const earningTime =
@@ -72,8 +73,8 @@ export function EntryImpact({
       <View style={styles.box}>
         {localDate === now.localDate ? (
           <BalancePreview
-            dayBefore={dayBefore}
-            dayAfter={addEntryToDay(dayBefore, amount)}
+            dayBefore={createLiveDay(aggregateBefore)}
+            dayAfter={createLiveDay(addAmountToToday(aggregateBefore, amount))}
             hasAmount={hasAmount}
             status={getEarningStatus(todayLedger.incomeSources, now)}
             msOfDay={now.msOfDay}

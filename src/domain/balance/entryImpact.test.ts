@@ -1,31 +1,28 @@
-import {buildIncomeSource} from '../../../dev/samples/builders';
-import {describeEarningTime} from './entryImpact';
+import {buildEntry} from '../../../dev/samples/builders';
+import {createLedgerAggregate} from '../../../test/inMemoryDatabase';
+import {getDayRange} from '../dates/localDate';
+import {addAmountToToday, removeAmountFromToday} from './entryImpact';
+import {createLiveDay} from './liveBalance';
 
-const THURSDAY = '2027-01-21';
+const TODAY = '2027-01-21';
 
-describe('describeEarningTime', () => {
-  it.each([
-    [5, 'Under 1 min'],
-    [450, '27 min'],
-    [14_500, '14 h 30 min'],
-    [60_000, '2.5 days'],
-  ])('describes %d as %s on 240.00 a day', (amountMinor, expectedText) => {
-    expect(
-      describeEarningTime(amountMinor, [buildIncomeSource()], THURSDAY),
-    ).toBe(expectedText);
-  });
+describe('the preview of an edit', () => {
+  it('spends 20 when 12.50, which is shown as 13, becomes 20', async () => {
+    const entry = buildEntry({amountMinor: 1250});
+    const aggregate = {
+      ...(await createLedgerAggregate(
+        {entries: [entry]},
+        getDayRange(TODAY),
+        TODAY,
+      )),
+      precision: {minorDigits: 0, storedMinorDigits: 2},
+    };
 
-  it('uses the rate of a work day on a day off', () => {
-    const mondays = buildIncomeSource({
-      workStart: '09:00',
-      workEnd: '17:00',
-      workDays: [1],
+    const preview = addAmountToToday(removeAmountFromToday(aggregate, entry), {
+      type: 'expense',
+      amountMinor: 2000,
     });
 
-    expect(describeEarningTime(6000, [mondays], THURSDAY)).toBe('2 h');
-  });
-
-  it('returns null without income', () => {
-    expect(describeEarningTime(500, [], THURSDAY)).toBeNull();
+    expect(createLiveDay(preview).spentMinor).toBe(2000);
   });
 });

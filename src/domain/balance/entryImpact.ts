@@ -1,53 +1,31 @@
-import {formatDuration} from '../dates/formatDate';
-import type {LocalDate} from '../dates/localDate';
 import type {Entry} from '../entries/entry';
-import type {IncomeSource} from '../recurring/incomeSource';
-import {sumBy} from '../sumBy';
-import {formatCount} from '../text';
 import {
-  calculateCountedMs,
-  createEarningWindow,
-  listEarningWindows,
-  listPeriodsOn,
-} from './earningWindows';
-import type {LiveDay} from './liveBalance';
+  type DailyAggregate,
+  getEntryTotalsOn,
+} from '../reports/ledgerAggregate';
 
 export type EntryAmount = Pick<Entry, 'type' | 'amountMinor'>;
 
-export function addEntryToDay(day: LiveDay, entry: EntryAmount): LiveDay {
-  return entry.type === 'expense'
-    ? {...day, spentMinor: day.spentMinor + entry.amountMinor}
-    : {...day, extraIncomeMinor: day.extraIncomeMinor + entry.amountMinor};
+/** Changes the unrounded totals, so a preview rounds as the saved entry will. */
+export function addAmountToToday(
+  aggregate: DailyAggregate,
+  {type, amountMinor}: EntryAmount,
+): DailyAggregate {
+  const {today, totalsByDate} = aggregate;
+  const totals = getEntryTotalsOn(aggregate, today);
+  const field = type === 'expense' ? 'expenseMinor' : 'extraIncomeMinor';
+  return {
+    ...aggregate,
+    totalsByDate: {
+      ...totalsByDate,
+      [today]: {...totals, [field]: totals[field] + amountMinor},
+    },
+  };
 }
 
-export function removeEntryFromDay(day: LiveDay, entry: EntryAmount): LiveDay {
-  return addEntryToDay(day, {
-    type: entry.type,
-    amountMinor: -entry.amountMinor,
-  });
-}
-
-/**
- * Says how long sources take to earn amountMinor: "14 h 30 min" up to one day's
- * earnings, then "2.5 days". A day off uses the rate of a work day. Returns
- * null when no source is in force on date.
- */
-export function describeEarningTime(
-  amountMinor: number,
-  sources: readonly IncomeSource[],
-  date: LocalDate,
-): string | null {
-  const dayWindows = listEarningWindows(sources, date);
-  const windows =
-    dayWindows.length > 0
-      ? dayWindows
-      : listPeriodsOn(sources, date).map(createEarningWindow);
-  if (windows.length === 0) {
-    return null;
-  }
-  const dayCount = amountMinor / sumBy(windows, window => window.dailyMinor);
-  if (dayCount <= 1) {
-    return formatDuration(dayCount * calculateCountedMs(windows));
-  }
-  return formatCount(Number(dayCount.toFixed(dayCount < 100 ? 1 : 0)), 'day');
+export function removeAmountFromToday(
+  aggregate: DailyAggregate,
+  {type, amountMinor}: EntryAmount,
+): DailyAggregate {
+  return addAmountToToday(aggregate, {type, amountMinor: -amountMinor});
 }

@@ -6,9 +6,9 @@ import {
 } from '../dates/localDate';
 import {type AmountSign, getAmountSign} from '../money/precision';
 import {
-  type EntryTotals,
-  getTrackedRange,
   type DailyAggregate,
+  getEntryTotalsOn,
+  getTrackedRange,
 } from './ledgerAggregate';
 import {calculateAccruals, combineTotals, type Totals} from './totals';
 
@@ -27,12 +27,6 @@ export interface DayCounts {
   greenDayCount: number;
   redDayCount: number;
 }
-
-const NO_ENTRIES: EntryTotals = {
-  expenseMinor: 0,
-  extraIncomeMinor: 0,
-  entryCount: 0,
-};
 
 function getDayStatus(aggregate: DailyAggregate, date: LocalDate): DayStatus {
   if (date > aggregate.today) {
@@ -69,7 +63,7 @@ export function summarizeDay(
 ): DaySummary {
   const totals = combineTotals(
     calculateAccruals(aggregate, getTrackedRange(aggregate, getDayRange(date))),
-    aggregate.totalsByDate[date] ?? NO_ENTRIES,
+    getEntryTotalsOn(aggregate, date),
     aggregate.precision,
   );
   const status = getDayStatus(aggregate, date);

@@ -36,6 +36,19 @@ export interface LedgerAggregate extends DailyAggregate {
   amountMinorByCategoryId: Record<string, number>;
 }
 
+const NO_ENTRIES: EntryTotals = {
+  expenseMinor: 0,
+  extraIncomeMinor: 0,
+  entryCount: 0,
+};
+
+export function getEntryTotalsOn(
+  aggregate: DailyAggregate,
+  date: LocalDate,
+): EntryTotals {
+  return aggregate.totalsByDate[date] ?? NO_ENTRIES;
+}
+
 export function findTrackingStartDate(
   items: readonly RecurringItem[],
   firstEntryDate: LocalDate | null,
