@@ -5,7 +5,6 @@ import {CATEGORY_ICONS} from '../src/data/categoryIcons';
 import {DEFAULT_CATEGORIES} from '../src/data/defaultCategories';
 import {addDays, ALL_WEEKDAYS} from '../src/domain/dates/localDate';
 import {CURRENCIES} from '../src/domain/money/currencies';
-import {CYCLES} from '../src/domain/recurring/cycle';
 import {
   applyTerms,
   moveStartDate,
@@ -13,6 +12,7 @@ import {
   type Period,
   resumePeriods,
 } from '../src/domain/recurring/periods';
+import {createCycleTermsArbitrary} from './cycleTermsArbitrary';
 
 const dateArbitrary = fc
   .nat(20)
@@ -27,16 +27,7 @@ function createTextArbitrary(minLength: number, maxLength: number) {
     .filter(text => !text.includes('\0'));
 }
 
-const cycleTermsArbitrary = fc
-  .record({
-    amountMinor: amountArbitrary,
-    cycle: fc.constantFrom(...CYCLES),
-    customDays: fc.integer({min: 1, max: 3650}),
-  })
-  .map(terms => ({
-    ...terms,
-    customDays: terms.cycle === 'custom' ? terms.customDays : null,
-  }));
+const cycleTermsArbitrary = createCycleTermsArbitrary(amountArbitrary);
 
 const incomeTermsArbitrary = fc
   .tuple(

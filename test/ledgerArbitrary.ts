@@ -10,21 +10,11 @@ import {
   type DateRange,
   listDates,
 } from '../src/domain/dates/localDate';
-import {CYCLES} from '../src/domain/recurring/cycle';
+import {createCycleTermsArbitrary} from './cycleTermsArbitrary';
 
 const amountArbitrary = fc.integer({min: 1, max: 500_000});
 
-const cycleTermsArbitrary = fc
-  .tuple(
-    amountArbitrary,
-    fc.constantFrom(...CYCLES),
-    fc.integer({min: 1, max: 90}),
-  )
-  .map(([amountMinor, cycle, customDays]) => ({
-    amountMinor,
-    cycle,
-    customDays: cycle === 'custom' ? customDays : null,
-  }));
+const cycleTermsArbitrary = createCycleTermsArbitrary(amountArbitrary);
 
 /**
  * Generates ledgers that are tracked from range.firstDate, with work days,

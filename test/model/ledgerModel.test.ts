@@ -22,9 +22,17 @@ function readPositiveInteger(variableName: string, defaultValue: number) {
 }
 
 const FIRST_SEED = readPositiveInteger('MODEL_SEED', 1);
-const OPERATION_COUNT = readPositiveInteger('MODEL_OPERATION_COUNT', 300);
+const OPERATION_COUNT = readPositiveInteger('MODEL_OPERATION_COUNT', 2000);
 /** Leaves time to shrink a failing sequence. */
 const TIMEOUT_MS = 300_000 + OPERATION_COUNT * 50;
+
+const OPERATIONS = [
+  ...ENTRY_OPERATIONS,
+  ...ITEM_FORM_OPERATIONS,
+  ...ITEM_LIST_OPERATIONS,
+  ...DEVICE_OPERATIONS,
+  ...LEDGER_OPERATIONS,
+];
 
 interface Sequence {
   startDate: string;
@@ -45,13 +53,7 @@ const sequenceArbitrary = fc.record<Sequence>({
   steps: fc.array(
     fc.record(
       {
-        operation: fc.oneof(
-          ...ENTRY_OPERATIONS,
-          ...ITEM_FORM_OPERATIONS,
-          ...ITEM_LIST_OPERATIONS,
-          ...DEVICE_OPERATIONS,
-          ...LEDGER_OPERATIONS,
-        ),
+        operation: fc.oneof(...OPERATIONS),
         viewedDayOffset: fc.integer({min: -35, max: 5}),
       },
       {noNullPrototype: true},
@@ -60,16 +62,16 @@ const sequenceArbitrary = fc.record<Sequence>({
   ),
 });
 
-/** Compares the figures after each operation, and returns how many ran. */
+/** Compares the figures after each operation, and returns the names of those that ran. */
 async function runSequence({startDate, timeZone, steps}: Sequence) {
   const model = createModel({nowMs: Date.parse(startDate), timeZone});
   const app = await launchHeadlessApp();
   setDeviceClock(app, model.clock);
-  let operationCount = 0;
+  const executedNames = [];
   for (const {operation, viewedDayOffset} of steps) {
     if (operation.isApplicable(model)) {
       await operation.run(model, app);
-      operationCount += 1;
+      executedNames.push(operation.name);
       // Other clock changes are whole seconds, so backup file names stay unique.
       model.clock.nowMs += 1;
       setDeviceClock(app, model.clock);
@@ -80,23 +82,26 @@ async function runSequence({startDate, timeZone, steps}: Sequence) {
       );
     }
   }
-  return operationCount;
+  return executedNames;
 }
 
 describe('the store', () => {
   it(
     'agrees with the reference ledger after every operation',
     async () => {
-      let operationCount = 0;
+      const executedNames = [];
+      const isComplete = () =>
+        executedNames.length >= OPERATION_COUNT &&
+        OPERATIONS.every(({name}) => executedNames.includes(name));
       const property = fc
         .asyncProperty(sequenceArbitrary, async sequence => {
-          operationCount += await runSequence(sequence);
+          executedNames.push(...(await runSequence(sequence)));
         })
         // The cache's expiry timers would keep every store in memory.
         .afterEach(() => jest.clearAllTimers());
 
       // Each sequence has its own seed, so a reported seed reproduces it at once.
-      for (let seed = FIRST_SEED; operationCount < OPERATION_COUNT; seed += 1) {
+      for (let seed = FIRST_SEED; !isComplete(); seed += 1) {
         await fc.assert(property, {seed, numRuns: 1});
       }
     },

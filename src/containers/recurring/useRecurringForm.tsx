@@ -12,7 +12,7 @@ import type {AmountFormat} from '../../domain/money/amountFormat';
 import type {CycleTerms} from '../../domain/recurring/cycle';
 import {
   applyPeriodEdit,
-  listChangedFields,
+  needsEffectiveDate,
 } from '../../domain/recurring/periodEdit';
 import {hasDaysBefore} from '../../domain/recurring/periods';
 import type {RecurringFormValues} from '../../domain/recurring/recurringForm';
@@ -64,11 +64,6 @@ export function useRecurringForm<
     periods,
     getEarlierDate(startDate, today),
   );
-  const needsEffectiveDate =
-    terms !== null &&
-    startDate < today &&
-    hasDaysBefore(periods, today) &&
-    listChangedFields(periods, terms, today).length > 0;
 
   function saveFrom(effectiveDate: LocalDate): void {
     setQuestion(null);
@@ -89,7 +84,7 @@ export function useRecurringForm<
   }
 
   function confirmEffectiveDate(): void {
-    if (needsEffectiveDate) {
+    if (terms && needsEffectiveDate(periods, {terms, startDate}, today)) {
       setQuestion('effectiveDate');
     } else {
       saveFrom(startDate);

@@ -1,11 +1,12 @@
 import type {RecurringListProps} from '../../components/recurring/RecurringItemList';
 import {useServices} from '../../contexts/ServicesContext';
+import {cancelScheduledPeriods} from '../../domain/recurring/periods';
 import {
-  cancelScheduledPeriods,
-  pausePeriods,
-  resumePeriods,
-} from '../../domain/recurring/periods';
-import type {RecurringItem} from '../../domain/recurring/recurringItem';
+  markItemDeleted,
+  pauseItem,
+  type RecurringItem,
+  resumeItem,
+} from '../../domain/recurring/recurringItem';
 import {useAppDispatch, useToday} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
 import {useFailureToast} from '../common/useFailureToast';
@@ -23,22 +24,15 @@ export function useRecurringItemActions<Item extends RecurringItem>(
   const today = useToday();
   const {clock} = useServices();
   const reportFailure = useFailureToast();
-  const pauseItem = (item: Item): Item => ({
-    ...item,
-    periods: pausePeriods(item.periods, today),
-  });
 
   return {
     today,
     async onPause(item) {
-      if (await reportFailure(saveItem(pauseItem(item)))) {
+      if (await reportFailure(saveItem(pauseItem(item, today)))) {
         dispatch(showToast({message: 'Paused from the start of today'}));
       }
     },
-    onResume: item =>
-      reportFailure(
-        saveItem({...item, periods: resumePeriods(item.periods, today)}),
-      ),
+    onResume: item => reportFailure(saveItem(resumeItem(item, today))),
     onCancelChange: item =>
       reportFailure(
         saveItem({
@@ -49,7 +43,7 @@ export function useRecurringItemActions<Item extends RecurringItem>(
     onDelete: (item, keepsPastDays) =>
       reportFailure(
         keepsPastDays
-          ? saveItem({...pauseItem(item), deletedAt: clock.getNowMs()})
+          ? saveItem(markItemDeleted(item, today, clock.getNowMs()))
           : purgeItem(item.id),
       ),
   };

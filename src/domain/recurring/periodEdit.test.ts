@@ -11,26 +11,34 @@ const periods = [
   }),
 ];
 
-function editFromToday(changes: object) {
+function editFrom(effectiveDate: string, changes: object) {
   const edit = {
     terms: {...periods[0], ...changes},
     startDate: '2027-01-01',
-    effectiveDate: TODAY,
+    effectiveDate,
   };
   return applyPeriodEdit(periods, edit, TODAY);
 }
 
 describe('applyPeriodEdit before a scheduled raise', () => {
   it('does not pay the raise early when only the work days change', () => {
-    expect(editFromToday({workDays: [1]})).toMatchObject([
+    expect(editFrom(TODAY, {workDays: [1]})).toMatchObject([
       {amountMinor: 3000, endDate: TODAY},
       {amountMinor: 3000, workDays: [1], endDate: '2027-07-01'},
       {amountMinor: 25_200, workDays: [1]},
     ]);
   });
 
-  it('writes a new amount together with its cycle', () => {
-    expect(editFromToday({amountMinor: 3600}).at(-1)).toMatchObject({
+  it('keeps the raise when the amount changes from today', () => {
+    expect(editFrom(TODAY, {amountMinor: 3100})).toMatchObject([
+      {amountMinor: 3000, endDate: TODAY},
+      {amountMinor: 3100, endDate: '2027-07-01'},
+      {amountMinor: 25_200, cycle: 'weekly'},
+    ]);
+  });
+
+  it('replaces the raise and its cycle when another is scheduled before it', () => {
+    expect(editFrom('2027-06-15', {amountMinor: 3600}).at(-1)).toMatchObject({
       amountMinor: 3600,
       cycle: 'daily',
     });

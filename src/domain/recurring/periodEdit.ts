@@ -2,9 +2,11 @@ import type {LocalDate} from '../dates/localDate';
 import {
   applyTerms,
   getCurrentTerms,
+  hasDaysBefore,
   moveStartDate,
   type Period,
 } from './periods';
+import {listChangedGroups, pickGroup} from './termGroups';
 
 /** A valid form, which was opened with the terms in force today. */
 interface PeriodEdit<Terms> {
@@ -13,38 +15,24 @@ interface PeriodEdit<Terms> {
   effectiveDate: LocalDate;
 }
 
-/** The fields of a group have meaning only together, so they change together. */
-const TERM_GROUPS = [
-  ['amountMinor', 'cycle', 'customDays'],
-  ['window', 'workStart', 'workEnd'],
-  ['workDays'],
-];
-
-function pickFields<Terms extends object>(
-  terms: Terms,
-  fields: readonly string[],
-): Partial<Terms> {
-  const entries = Object.entries(terms).filter(([field]) =>
-    fields.includes(field),
-  );
-  return Object.fromEntries(entries) as Partial<Terms>;
-}
-
-export function listChangedFields<Terms>(
+/** True if the edit changes terms that past days have used, so the user must choose a date. */
+export function needsEffectiveDate<Terms extends object>(
   periods: readonly Period<Terms>[],
-  terms: Terms,
+  {terms, startDate}: Omit<PeriodEdit<Terms>, 'effectiveDate'>,
   today: LocalDate,
-): string[] {
-  const currentTerms = getCurrentTerms(periods, today);
-  return TERM_GROUPS.filter(
-    fields =>
-      JSON.stringify(terms, fields) !== JSON.stringify(currentTerms, fields),
-  ).flat();
+): boolean {
+  return (
+    startDate < today &&
+    hasDaysBefore(periods, today) &&
+    listChangedGroups(getCurrentTerms(periods, today), terms).length > 0
+  );
 }
 
 /**
- * Applies edit to periods, which are empty for a new item. Only changed fields
+ * Applies edit to periods, which are empty for a new item. Only changed groups
  * are written, so new work hours leave an earlier or a scheduled amount alone.
+ * A change that is already in force ends at a scheduled change of its group. A
+ * change for a future date replaces the later ones.
  */
 export function applyPeriodEdit<Terms extends object>(
   periods: readonly Period<Terms>[],
@@ -54,9 +42,20 @@ export function applyPeriodEdit<Terms extends object>(
   if (periods.length === 0) {
     return [{...terms, startDate, endDate: null}];
   }
-  const movedPeriods = moveStartDate(periods, startDate);
-  const changedFields = listChangedFields(periods, terms, today);
-  return changedFields.length === 0
-    ? movedPeriods
-    : applyTerms(movedPeriods, pickFields(terms, changedFields), effectiveDate);
+  const currentTerms = getCurrentTerms(periods, today);
+  let editedPeriods = moveStartDate(periods, startDate);
+  for (const group of listChangedGroups(currentTerms, terms)) {
+    const scheduledPeriod = periods.find(
+      period =>
+        period.startDate > today &&
+        listChangedGroups<Terms>(currentTerms, period).includes(group),
+    );
+    editedPeriods = applyTerms(
+      editedPeriods,
+      pickGroup(terms, group),
+      effectiveDate,
+      effectiveDate <= today ? scheduledPeriod?.startDate : undefined,
+    );
+  }
+  return editedPeriods;
 }

@@ -104,16 +104,24 @@ function splitPeriods<Terms>(
   return {earlierPeriods: pausePeriods(startedPeriods, date), laterPeriods};
 }
 
-/** Applies changes from effectiveDate on. Earlier days and pauses are unchanged. */
+/**
+ * Applies changes from effectiveDate on, or only until the period that starts on
+ * stopDate. Earlier days and pauses are unchanged.
+ */
 export function applyTerms<Terms>(
   periods: readonly Period<Terms>[],
   changes: Partial<NoInfer<Terms>>,
   effectiveDate: LocalDate,
+  stopDate?: LocalDate,
 ): Period<Terms>[] {
   const {earlierPeriods, laterPeriods} = splitPeriods(periods, effectiveDate);
   return [
     ...earlierPeriods,
-    ...laterPeriods.map(period => ({...period, ...changes})),
+    ...laterPeriods.map(period =>
+      stopDate !== undefined && period.startDate >= stopDate
+        ? period
+        : {...period, ...changes},
+    ),
   ];
 }
 

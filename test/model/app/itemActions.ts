@@ -1,10 +1,11 @@
 import assert from 'node:assert';
 import type {IncomeSource} from '../../../src/domain/recurring/incomeSource';
 import {
-  pausePeriods,
-  resumePeriods,
-} from '../../../src/domain/recurring/periods';
-import type {RecurringItem} from '../../../src/domain/recurring/recurringItem';
+  markItemDeleted,
+  pauseItem,
+  type RecurringItem,
+  resumeItem,
+} from '../../../src/domain/recurring/recurringItem';
 import {recurringItemsApi} from '../../../src/store/recurringItemsApi';
 import type {ItemKind} from '../reference/item';
 import type {HeadlessApp} from './headlessApp';
@@ -47,29 +48,23 @@ export async function saveItem(
 export async function pressPause(app: HeadlessApp, key: ItemKey) {
   const item = await getListedItem(app, key);
   const {today} = app.store.getState().session;
-  await saveItem(app, key.kind, {
-    ...item,
-    periods: pausePeriods(item.periods, today),
-  });
+  await saveItem(app, key.kind, pauseItem(item, today));
 }
 
 export async function pressResume(app: HeadlessApp, key: ItemKey) {
   const item = await getListedItem(app, key);
   const {today} = app.store.getState().session;
-  await saveItem(app, key.kind, {
-    ...item,
-    periods: resumePeriods(item.periods, today),
-  });
+  await saveItem(app, key.kind, resumeItem(item, today));
 }
 
 export async function deleteKeepingPastDays(app: HeadlessApp, key: ItemKey) {
   const item = await getListedItem(app, key);
   const {today} = app.store.getState().session;
-  await saveItem(app, key.kind, {
-    ...item,
-    periods: pausePeriods(item.periods, today),
-    deletedAt: app.services.clock.getNowMs(),
-  });
+  await saveItem(
+    app,
+    key.kind,
+    markItemDeleted(item, today, app.services.clock.getNowMs()),
+  );
 }
 
 export async function deleteWithPastDays(

@@ -6,8 +6,10 @@ import {
   parseIncomeTerms,
 } from '../../../src/domain/recurring/incomeForm';
 import type {IncomeSource} from '../../../src/domain/recurring/incomeSource';
-import {applyPeriodEdit} from '../../../src/domain/recurring/periodEdit';
-import {hasDaysBefore} from '../../../src/domain/recurring/periods';
+import {
+  applyPeriodEdit,
+  needsEffectiveDate,
+} from '../../../src/domain/recurring/periodEdit';
 import {parseCycleTerms} from '../../../src/domain/recurring/recurringForm';
 import type {ItemKind, ReferenceTerms} from '../reference/item';
 import {
@@ -74,7 +76,7 @@ export async function submitItemForm(
   const {startDate} = values;
   const {effectiveDate = startDate} = input;
   const periods = item?.periods ?? [];
-  const isDateAsked = startDate < today && hasDaysBefore(periods, today);
+  const isDateAsked = needsEffectiveDate(periods, {terms, startDate}, today);
   const savedItem = {
     id: id ?? createId(),
     name: kind,

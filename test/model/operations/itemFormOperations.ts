@@ -4,8 +4,9 @@ import {DATES, readClock} from '../reference/calendar';
 import {
   changeTerms,
   createItem,
-  findChangedTerms,
   findFirstCountedIndex,
+  findScheduledIndex,
+  listChanges,
   moveStart,
   type ReferenceTerms,
 } from '../reference/item';
@@ -121,18 +122,23 @@ export const ITEM_FORM_OPERATIONS = [
         ...(effectiveOffset !== null && {effectiveDate: DATES[effectiveIndex]}),
       });
 
-      const shownTerms = item.days[Math.max(todayIndex, item.startIndex)].terms;
-      const changedTerms = findChangedTerms(shownTerms, {
-        ...shownTerms,
-        ...changes,
-      });
+      const shownIndex = Math.max(todayIndex, item.startIndex);
+      const shownTerms = item.days[shownIndex].terms;
       const hasPastDays =
         startIndex < todayIndex && findFirstCountedIndex(item) < todayIndex;
-      const movedItem = moveStart(item, startIndex);
-      replaceItem(
-        model,
-        changeTerms(movedItem, changedTerms, hasPastDays ? effectiveIndex : 0),
-      );
+      const firstIndex = hasPastDays ? effectiveIndex : startIndex;
+      let editedItem = moveStart(item, startIndex);
+      for (const change of listChanges(shownTerms, {
+        ...shownTerms,
+        ...changes,
+      })) {
+        const stopIndex =
+          firstIndex > todayIndex
+            ? Infinity
+            : findScheduledIndex(item, change, shownIndex);
+        editedItem = changeTerms(editedItem, change, firstIndex, stopIndex);
+      }
+      replaceItem(model, editedItem);
     },
   }),
 ];

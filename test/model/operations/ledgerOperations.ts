@@ -5,7 +5,16 @@ import {
   restoreListedBackup,
   undoRestore,
 } from '../app/backupActions';
+import type {Model} from '../reference/model';
 import {defineOperation, selectTarget, targetIndexArbitrary} from './operation';
+
+const UNDO_RETENTION_MS = 30 * 86_400_000;
+
+function deleteExpiredUndoCopies(model: Model) {
+  model.undoCopies = model.undoCopies.filter(
+    copy => model.clock.nowMs - copy.createdAt <= UNDO_RETENTION_MS,
+  );
+}
 
 export const LEDGER_OPERATIONS = [
   defineOperation({
@@ -41,7 +50,12 @@ export const LEDGER_OPERATIONS = [
       const {createdAt, ledger} = selectTarget(model.backups, targetIndex);
       await restoreListedBackup(app, createdAt);
 
-      model.ledgersBeforeRestores.push(model.ledger);
+      const previousCreatedAt = model.undoCopies.at(-1)?.createdAt ?? 0;
+      model.undoCopies.push({
+        createdAt: Math.max(model.clock.nowMs, previousCreatedAt + 1),
+        ledger: model.ledger,
+      });
+      deleteExpiredUndoCopies(model);
       model.ledger = ledger;
       model.entriesBeforeChange = null;
     },
@@ -50,11 +64,12 @@ export const LEDGER_OPERATIONS = [
   defineOperation({
     name: 'undoRestore',
     weight: 1,
-    isApplicable: model => model.ledgersBeforeRestores.length > 0,
+    isApplicable: model => model.undoCopies.length > 0,
     async run(model, app) {
       await undoRestore(app);
 
-      model.ledger = model.ledgersBeforeRestores.pop();
+      model.ledger = model.undoCopies.pop().ledger;
+      deleteExpiredUndoCopies(model);
       model.entriesBeforeChange = null;
     },
   }),

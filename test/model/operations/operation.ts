@@ -24,14 +24,16 @@ export function defineOperation<Input>({
   input: arbitraries,
   isApplicable = () => true,
   run,
-}: OperationDefinition<Input>): fc.WeightedArbitrary<Operation> {
+}: OperationDefinition<Input>): fc.WeightedArbitrary<Operation> & {
+  name: string;
+} {
   const arbitrary = fc.record(arbitraries ?? {}).map(input => ({
     name,
     isApplicable,
     run: (model: Model, app: HeadlessApp) => run(model, app, input as Input),
     toString: () => `\n${name} ${JSON.stringify(input)}`,
   }));
-  return {weight, arbitrary};
+  return {name, weight, arbitrary};
 }
 
 /** An amount as a count of the currency's smallest displayed unit. */

@@ -54,7 +54,9 @@ export function calculateFigures(
     sumDays(listDayIndexes(monthDate.slice(0, 7)));
   const today = sumDays([todayIndex]);
   const currentMonth = sumMonthOf(DATES[todayIndex]);
-  const trendIndexes = [6, 5, 4, 3, 2, 1, 0].map(age => todayIndex - age);
+  const trendIndexes = [6, 5, 4, 3, 2, 1, 0].map(
+    dayOffset => todayIndex - dayOffset,
+  );
   const trackingStartIndex = Math.min(
     ...ledger.items.map(findFirstCountedIndex),
     ...ledger.entries.map(entry => entry.dayIndex),

@@ -45,27 +45,42 @@ export function findFirstCountedIndex({days}: Pick<ReferenceItem, 'days'>) {
   return index === -1 ? Infinity : index;
 }
 
-/** An amount and its cycle change together. */
-export function findChangedTerms(
+/** Returns one change for each changed part. An amount and its cycle are one part. */
+export function listChanges(
   previous: ReferenceTerms,
   {amountMills, cycle, workHours, workDays}: ReferenceTerms,
 ) {
-  const isPayChanged =
-    amountMills !== previous.amountMills || cycle !== previous.cycle;
-  return {
-    ...(isPayChanged && {amountMills, cycle}),
-    ...(String(workHours) !== String(previous.workHours) && {workHours}),
-    ...(String(workDays) !== String(previous.workDays) && {workDays}),
-  };
+  return [{amountMills, cycle}, {workHours}, {workDays}].filter(change =>
+    Object.keys(change).some(key => `${change[key]}` !== `${previous[key]}`),
+  );
+}
+
+/** Returns the first day after fromIndex on which a field of change differs, or Infinity. */
+export function findScheduledIndex(
+  {days}: ReferenceItem,
+  change: Partial<ReferenceTerms>,
+  fromIndex: number,
+) {
+  const scheduledIndex = days.findIndex(
+    ({terms}, index) =>
+      index > fromIndex &&
+      Object.keys(change).some(
+        key => `${terms[key]}` !== `${days[fromIndex].terms[key]}`,
+      ),
+  );
+  return scheduledIndex === -1 ? Infinity : scheduledIndex;
 }
 
 export function changeTerms(
   item: ReferenceItem,
-  changes: Partial<ReferenceTerms>,
+  change: Partial<ReferenceTerms>,
   effectiveIndex: number,
+  stopIndex: number,
 ): ReferenceItem {
   const days = item.days.map((day, index) =>
-    index >= effectiveIndex ? {...day, terms: {...day.terms, ...changes}} : day,
+    index >= effectiveIndex && index < stopIndex
+      ? {...day, terms: {...day.terms, ...change}}
+      : day,
   );
   return {...item, days};
 }

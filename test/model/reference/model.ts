@@ -28,7 +28,7 @@ export interface Model {
   /** Null when Undo is not offered. */
   entriesBeforeChange: ReferenceLedger['entries'] | null;
   /** "Undo restore" returns to the last one. */
-  ledgersBeforeRestores: ReferenceLedger[];
+  undoCopies: {createdAt: number; ledger: ReferenceLedger}[];
 }
 
 export function createModel(clock: ReferenceClock): Model {
@@ -37,7 +37,7 @@ export function createModel(clock: ReferenceClock): Model {
     ledger: {currencyCode: 'USD', entries: [], items: []},
     backups: [],
     entriesBeforeChange: null,
-    ledgersBeforeRestores: [],
+    undoCopies: [],
   };
 }
 
