@@ -1,13 +1,15 @@
 import {execFileSync} from 'node:child_process';
 import {readdirSync} from 'node:fs';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {readJson} from './files';
 
-const cliConfigSchema = z.object({
-  dependencies: z.record(
-    z.string(),
-    z.object({
-      platforms: z.object({ios: z.object({podspecPath: z.string()}).nullish()}),
+const cliConfigSchema = v.object({
+  dependencies: v.record(
+    v.string(),
+    v.object({
+      platforms: v.object({
+        ios: v.nullish(v.object({podspecPath: v.string()})),
+      }),
     }),
   ),
 });
@@ -16,7 +18,7 @@ const cliConfigSchema = z.object({
 export function listNativeDependencies(): string[] {
   const {dependencies} = readJson(
     'package.json',
-    z.object({dependencies: z.record(z.string(), z.string())}),
+    v.object({dependencies: v.record(v.string(), v.string())}),
   );
   return Object.keys(dependencies).filter(name =>
     readdirSync(`node_modules/${name}`).some(fileName =>
@@ -30,7 +32,7 @@ export function checkAutolinking(): string[] {
   const output = execFileSync('node_modules/.bin/react-native', ['config'], {
     encoding: 'utf8',
   });
-  const {dependencies} = cliConfigSchema.parse(JSON.parse(output));
+  const {dependencies} = v.parse(cliConfigSchema, JSON.parse(output));
   return listNativeDependencies()
     .filter(name => name !== 'react-native')
     .filter(name => !dependencies[name]?.platforms.ios)

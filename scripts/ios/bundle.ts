@@ -1,20 +1,20 @@
 import {execFileSync} from 'node:child_process';
 import {statSync} from 'node:fs';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {readJson} from './files';
 
 export const BUNDLE_DIRECTORY = 'build/ios';
 export const BUNDLE_PATH = `${BUNDLE_DIRECTORY}/main.jsbundle`;
 export const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 
-const sectionSchema = z.object({
-  offset: z.object({line: z.int()}),
-  map: z.object({sources: z.array(z.string())}),
+const sectionSchema = v.object({
+  offset: v.object({line: v.number()}),
+  map: v.object({sources: v.array(v.string())}),
 });
 
 /** Metro writes an index source map, with one section for each module. */
-export function readBundleSections(): z.infer<typeof sectionSchema>[] {
-  return readJson(SOURCE_MAP_PATH, z.object({sections: z.array(sectionSchema)}))
+export function readBundleSections(): v.InferOutput<typeof sectionSchema>[] {
+  return readJson(SOURCE_MAP_PATH, v.object({sections: v.array(sectionSchema)}))
     .sections;
 }
 

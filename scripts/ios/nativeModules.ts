@@ -1,18 +1,18 @@
 import {execFileSync} from 'node:child_process';
 import {readFileSync, rmSync} from 'node:fs';
 import path from 'node:path';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {findPaths, readJson} from './files';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
 
 const {codegenConfig} = readJson(
   'package.json',
-  z.object({
-    codegenConfig: z.object({
-      name: z.string(),
-      jsSrcsDir: z.string(),
-      ios: z.object({modulesProvider: z.record(z.string(), z.string())}),
+  v.object({
+    codegenConfig: v.object({
+      name: v.string(),
+      jsSrcsDir: v.string(),
+      ios: v.object({modulesProvider: v.record(v.string(), v.string())}),
     }),
   }),
 );

@@ -1,6 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {listNativeDependencies} from './autolinking';
 import {findPaths, readJson, readPropertyList} from './files';
 import {listBuildPhasePaths, listReferencedPaths} from './xcodeProject';
@@ -27,7 +27,7 @@ function checkIncluded(
 }
 
 export function checkPropertyLists(): string[] {
-  const dictionarySchema = z.record(z.string(), z.unknown());
+  const dictionarySchema = v.record(v.string(), v.unknown());
   return findPaths(APP_DIRECTORY, /\.(plist|entitlements|xcprivacy)$/).flatMap(
     filePath =>
       Object.entries(readPropertyList(filePath, dictionarySchema))
@@ -61,8 +61,8 @@ export function checkTargetMembership(): string[] {
 }
 
 export function checkAssetCatalog(): string[] {
-  const contentsSchema = z.object({
-    images: z.array(z.object({filename: z.string()})).default([]),
+  const contentsSchema = v.object({
+    images: v.optional(v.array(v.object({filename: v.string()})), []),
   });
   const imagePaths = findPaths(APP_DIRECTORY, /Contents\.json$/).flatMap(
     contentsPath =>
@@ -76,7 +76,7 @@ export function checkAssetCatalog(): string[] {
 export function checkFonts(): string[] {
   const {UIAppFonts: registeredFonts} = readPropertyList(
     `${APP_DIRECTORY}/Info.plist`,
-    z.object({UIAppFonts: z.array(z.string())}),
+    v.object({UIAppFonts: v.array(v.string())}),
   );
   // Each icon package's podspec copies its font into the app.
   const iconFontPaths = listNativeDependencies()

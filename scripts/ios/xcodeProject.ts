@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {readPropertyList} from './files';
 
 const PROJECT_PATH = 'ios/Greenby.xcodeproj/project.pbxproj';
@@ -9,23 +9,23 @@ const PATH_SETTINGS = [
   'INFOPLIST_FILE',
 ];
 
-const objectSchema = z.object({
-  isa: z.string(),
-  path: z.string().default(''),
-  sourceTree: z.string().optional(),
-  mainGroup: z.string().optional(),
-  fileRef: z.string().optional(),
-  children: z.array(z.string()).default([]),
-  files: z.array(z.string()).default([]),
-  buildSettings: z.record(z.string(), z.unknown()).default({}),
+const objectSchema = v.object({
+  isa: v.string(),
+  path: v.optional(v.string(), ''),
+  sourceTree: v.optional(v.string()),
+  mainGroup: v.optional(v.string()),
+  fileRef: v.optional(v.string()),
+  children: v.optional(v.array(v.string()), []),
+  files: v.optional(v.array(v.string()), []),
+  buildSettings: v.optional(v.record(v.string(), v.unknown()), {}),
 });
-type ProjectObject = z.infer<typeof objectSchema>;
+type ProjectObject = v.InferOutput<typeof objectSchema>;
 
 const project = readPropertyList(
   PROJECT_PATH,
-  z.object({
-    rootObject: z.string(),
-    objects: z.record(z.string(), objectSchema),
+  v.object({
+    rootObject: v.string(),
+    objects: v.record(v.string(), objectSchema),
   }),
 );
 

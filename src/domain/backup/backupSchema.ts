@@ -1,6 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import {CATEGORY_ICONS} from '../../data/categoryIcons';
-import {ALL_WEEKDAYS} from '../dates/localDate';
+import {ALL_WEEKDAYS, getDayOfMonth} from '../dates/localDate';
 import {ENTRY_TYPES} from '../entries/entry';
 import {CYCLES, type CycleTerms, MAX_CUSTOM_DAYS} from '../recurring/cycle';
 import type {IncomeTerms} from '../recurring/incomeSource';
@@ -16,19 +16,18 @@ const MAX_STORED_MINOR_DIGITS = 3;
 function createIntegerSchema(
   minimum: number,
   maximum: number,
-): z.ZodMiniType<number> {
-  return z.int().check(z.minimum(minimum), z.maximum(maximum));
+): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(),
+    v.safeInteger(),
+    v.minValue(minimum),
+    v.maxValue(maximum),
+  );
 }
 
-/** Counts code points, as the length checks in SQLite do. */
-function createTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z
-    .string()
-    .check(
-      z.refine(
-        text => text.length <= maxLength || [...text].length <= maxLength,
-      ),
-    );
+/** Rejects 30 February, which has the form of a date. */
+function isCalendarDate(date: string): boolean {
+  return new Date(date).getUTCDate() === getDayOfMonth(date);
 }
 
 function hasConsistentCycle({cycle, customDays}: CycleTerms): boolean {
@@ -50,11 +49,17 @@ function isAscendingWeekdayList(workDays: number[]): boolean {
   return workDays.length > 0 && weekdays.join() === workDays.join();
 }
 
-const idSchema = z.string().check(z.minLength(1));
-const nameSchema = createTextSchema(MAX_NAME_LENGTH).check(z.minLength(1));
-const amountSchema = z.int().check(z.positive());
-const dateSchema = z.iso.date();
-const clockTimeSchema = z.iso.time({precision: z.TimePrecision.Minute});
+const idSchema = v.pipe(v.string(), v.nonEmpty());
+// Lengths are in code points, as in the CHECK constraints of SQLite.
+const noteSchema = v.pipe(v.string(), v.maxCodePoints(MAX_NOTE_LENGTH));
+const nameSchema = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.maxCodePoints(MAX_NAME_LENGTH),
+);
+const amountSchema = createIntegerSchema(1, Number.MAX_SAFE_INTEGER);
+const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));
+const clockTimeSchema = v.pipe(v.string(), v.isoTime());
 /** Date arithmetic needs a year of four digits. */
 const timestampSchema = createIntegerSchema(
   Date.UTC(1000, 0),
@@ -65,88 +70,91 @@ const itemShape = {
   id: idSchema,
   name: nameSchema,
   createdAt: timestampSchema,
-  deletedAt: z.nullable(timestampSchema),
+  deletedAt: v.nullable(timestampSchema),
 };
 
 const periodShape = {
   amountMinor: amountSchema,
-  cycle: z.enum(CYCLES),
-  customDays: z.nullable(createIntegerSchema(1, MAX_CUSTOM_DAYS)),
+  cycle: v.picklist(CYCLES),
+  customDays: v.nullable(createIntegerSchema(1, MAX_CUSTOM_DAYS)),
   startDate: dateSchema,
-  endDate: z.nullable(dateSchema),
+  endDate: v.nullable(dateSchema),
 };
 
-const fixedCostPeriodSchema = z
-  .object(periodShape)
-  .check(z.refine(hasConsistentCycle));
+const fixedCostPeriodSchema = v.pipe(
+  v.object(periodShape),
+  v.check(period => hasConsistentCycle(period)),
+);
 
-const incomePeriodSchema = z
-  .object({
+const incomePeriodSchema = v.pipe(
+  v.object({
     ...periodShape,
-    window: z.enum(['allDay24h', 'workHours']),
-    workStart: z.nullable(clockTimeSchema),
-    workEnd: z.nullable(clockTimeSchema),
-    workDays: z.array(z.int()).check(z.refine(isAscendingWeekdayList)),
-  })
-  .check(z.refine(hasConsistentCycle), z.refine(hasConsistentWindow));
+    window: v.picklist(['allDay24h', 'workHours']),
+    workStart: v.nullable(clockTimeSchema),
+    workEnd: v.nullable(clockTimeSchema),
+    workDays: v.pipe(v.array(v.number()), v.check(isAscendingWeekdayList)),
+  }),
+  v.check(period => hasConsistentCycle(period) && hasConsistentWindow(period)),
+);
 
-const categorySchema = z.object({
+const categorySchema = v.object({
   id: idSchema,
-  type: z.enum(ENTRY_TYPES),
+  type: v.picklist(ENTRY_TYPES),
   name: nameSchema,
-  icon: z.enum(CATEGORY_ICONS),
-  color: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
-  sortOrder: z.int(),
-  archived: z.boolean(),
-  builtIn: z.boolean(),
+  icon: v.picklist(CATEGORY_ICONS),
+  color: v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
+  sortOrder: v.pipe(v.number(), v.safeInteger()),
+  archived: v.boolean(),
+  builtIn: v.boolean(),
 });
 
-export const entrySchema = z.object({
+export const entrySchema = v.object({
   id: idSchema,
-  type: z.enum(ENTRY_TYPES),
+  type: v.picklist(ENTRY_TYPES),
   categoryId: idSchema,
   amountMinor: amountSchema,
-  note: createTextSchema(MAX_NOTE_LENGTH),
+  note: noteSchema,
   occurredAt: timestampSchema,
   localDate: dateSchema,
   utcOffsetMinutes: createIntegerSchema(
     -MAX_UTC_OFFSET_MINUTES,
     MAX_UTC_OFFSET_MINUTES,
   ),
-  source: z.enum(['manual', 'scan']),
+  source: v.picklist(['manual', 'scan']),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 
 /** The current version. Its entries are checked against entrySchema in slices. */
-export const documentSchema = z.object({
-  currencyCode: z.string(),
+export const documentSchema = v.object({
+  currencyCode: v.string(),
   storedMinorDigits: createIntegerSchema(0, MAX_STORED_MINOR_DIGITS),
-  categories: z.array(categorySchema),
-  incomeSources: z.array(
-    z.object({...itemShape, periods: z.array(incomePeriodSchema)}),
+  categories: v.array(categorySchema),
+  incomeSources: v.array(
+    v.object({...itemShape, periods: v.array(incomePeriodSchema)}),
   ),
-  fixedCosts: z.array(
-    z.object({
+  fixedCosts: v.array(
+    v.object({
       ...itemShape,
       categoryId: idSchema,
-      periods: z.array(fixedCostPeriodSchema),
+      periods: v.array(fixedCostPeriodSchema),
     }),
   ),
-  entries: z.custom<unknown[]>(Array.isArray),
+  entries: v.custom<unknown[]>(Array.isArray),
 });
 
 /** Throws a BackupError that names the first invalid field, below valuePath. */
 export function parseValue<Value>(
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
   value: unknown,
   valuePath: PropertyKey[] = [],
 ): Value {
-  const result = schema.safeParse(value);
+  const result = v.safeParse(schema, value, {abortEarly: true});
   if (result.success) {
-    return result.data;
+    return result.output;
   }
-  const fieldPath = [...valuePath, ...(result.error.issues[0]?.path ?? [])];
+  const [{path = []}] = result.issues;
+  const fieldPath = [...valuePath, ...path.map(item => item.key)];
   throw new BackupError(
     fieldPath.at(-1) === 'icon' ? 'unknownIcon' : 'invalidRow',
     `${fieldPath.join('.')} is missing or invalid`,

@@ -26,6 +26,12 @@ describe('decodeBackup', () => {
     );
   });
 
+  it('reads a document that an editor saved with a byte order mark', async () => {
+    const bytes = gzipSync(`\uFEFF${JSON.stringify(version2)}`);
+
+    expect((await decodeBytes(bytes)).entries).toEqual(version2.entries);
+  });
+
   it('gives a version 1 file no fixed costs', async () => {
     const ledger = await decodeBytes(compressDocument(version1));
 

@@ -3,8 +3,11 @@ import {compressText} from './gzip';
 import type {Ledger} from './ledger';
 import {ignoreProgress, type ProgressListener} from './slices';
 
-/** The work for one slice, in characters of JSON: about 12 ms without a JIT. */
-const MAX_SLICE_COST = 10_000;
+/**
+ * The work for one slice, in characters of JSON. iOS fires the timer between two
+ * slices on its next frame, so one should take a good part of a frame, not more.
+ */
+const MAX_SLICE_COST = 20_000;
 /** A note's character takes up to 3 bytes, and compresses slowly. */
 const EXTRA_NOTE_CHARACTER_COST = 3;
 

@@ -30,8 +30,8 @@ describe('decompressText', () => {
     await expect(result).rejects.toMatchObject({code: 'tooLarge'});
   });
 
-  it('stops at the limit when the trailer understates a size of 50 MB', async () => {
-    const bytes = gzipSync(Buffer.alloc(50_000_000));
+  it('stops at the byte limit when the trailer understates a size of 50 MB', async () => {
+    const bytes = gzipSync(Buffer.alloc(50_000_000, '午'));
     bytes.writeUInt32LE(100, bytes.length - 4);
 
     const result = runToCompletion(

@@ -39,8 +39,9 @@ function runStreamStep(
 
 function writeChunk(
   stream: ZlibStream,
-  chunk: string | Uint8Array,
+  {buffer, byteOffset, length}: Uint8Array,
 ): Promise<void> {
+  const chunk = ZlibBuffer.from(buffer, byteOffset, length);
   return runStreamStep(stream, onDone => stream.write(chunk, onDone));
 }
 
@@ -93,9 +94,10 @@ export async function compressText(
 ): Promise<Uint8Array> {
   const stream = zlib.createGzip(COMPRESSION_OPTIONS);
   const chunks: Uint8Array[] = [];
-  stream.on<Uint8Array>('data', chunk => chunks.push(chunk));
+  stream.on('data', chunk => chunks.push(chunk));
+  const encoder = new TextEncoder();
   for (const text of textSlices) {
-    await writeChunk(stream, text);
+    await writeChunk(stream, encoder.encode(text));
   }
   await endStream(stream);
 
@@ -113,16 +115,17 @@ export async function decompressText(
   assertGzipFile(bytes);
   const stream = zlib.createGunzip();
   const parts: string[] = [];
-  let outputLength = 0;
-  stream.on<string | Uint8Array>('data', chunk => {
-    outputLength += chunk.length;
-  });
+  const decoder = new TextDecoder();
   // A file that declares more is oversized or truncated. It is expanded only to
   // tell which, so its output is not kept.
-  if (readDeclaredSize(bytes) <= maxSizeBytes) {
-    stream.setEncoding('utf8');
-    stream.on<string>('data', part => parts.push(part));
-  }
+  const isOutputKept = readDeclaredSize(bytes) <= maxSizeBytes;
+  let outputSizeBytes = 0;
+  stream.on('data', chunk => {
+    outputSizeBytes += chunk.length;
+    if (isOutputKept) {
+      parts.push(decoder.decode(chunk, {stream: true}));
+    }
+  });
 
   for (
     let offset = 0;
@@ -130,10 +133,10 @@ export async function decompressText(
     offset += INPUT_CHUNK_SIZE_BYTES
   ) {
     const chunk = bytes.subarray(offset, offset + INPUT_CHUNK_SIZE_BYTES);
-    await writeChunk(stream, ZlibBuffer.from(chunk));
-    assertWithinSizeLimit(outputLength, maxSizeBytes);
+    await writeChunk(stream, chunk);
+    assertWithinSizeLimit(outputSizeBytes, maxSizeBytes);
     onProgress((offset + chunk.length) / bytes.length);
   }
   await endStream(stream);
-  return parts.join('');
+  return parts.join('') + decoder.decode();
 }

@@ -6,12 +6,10 @@ declare module 'react-zlib-js' {
   }
 
   export interface ZlibStream {
-    /** chunk must be a string or the library's own Buffer. */
-    write(chunk: string | Uint8Array, onProcessed: () => void): void;
+    /** chunk must be the library's own Buffer. */
+    write(chunk: Uint8Array, onProcessed: () => void): void;
     end(): void;
-    /** Makes 'data' deliver strings that never split a character. */
-    setEncoding(encoding: 'utf8'): void;
-    on<Chunk>(event: 'data', listener: (chunk: Chunk) => void): void;
+    on(event: 'data', listener: (chunk: Uint8Array) => void): void;
     on(event: 'end', listener: () => void): void;
     on(event: 'error', listener: (error: ZlibError) => void): void;
     removeListener(event: 'error', listener: (error: ZlibError) => void): void;
@@ -31,6 +29,7 @@ declare module 'react-zlib-js/buffer.js' {
 
   const ZlibBuffer: {
     from(bytes: Uint8Array): ZlibBuffer;
+    from(buffer: ArrayBufferLike, offset: number, length: number): ZlibBuffer;
     from(text: string, encoding: 'base64'): ZlibBuffer;
   };
   export default ZlibBuffer;

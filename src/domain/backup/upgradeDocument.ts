@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import {ALL_WEEKDAYS} from '../dates/localDate';
 import {BackupError} from './backupError';
 import {
@@ -7,14 +7,14 @@ import {
   parseValue,
 } from './backupSchema';
 
-const headerSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  schemaVersion: z.int().check(z.positive()),
+const headerSchema = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  schemaVersion: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
 });
 
 /** Only the part that the upgrade reads. The result is validated in full. */
-const version1Schema = z.looseObject({
-  incomeSources: z.array(z.looseObject({periods: z.array(z.looseObject({}))})),
+const version1Schema = v.looseObject({
+  incomeSources: v.array(v.looseObject({periods: v.array(v.looseObject({}))})),
 });
 
 function addFixedCostsAndWorkDays(document: unknown): unknown {
@@ -37,14 +37,14 @@ const UPGRADES = [addFixedCostsAndWorkDays];
 
 /** Converts the parsed JSON of any released version to the current version's shape. */
 export function upgradeDocument(document: unknown): unknown {
-  const header = headerSchema.safeParse(document);
+  const header = v.safeParse(headerSchema, document);
   if (!header.success) {
     throw new BackupError(
       'notBackup',
       `The document must have format "${BACKUP_FORMAT}" and a positive integer schemaVersion`,
     );
   }
-  const {schemaVersion} = header.data;
+  const {schemaVersion} = header.output;
   if (schemaVersion > CURRENT_SCHEMA_VERSION) {
     throw new BackupError(
       'newerVersion',

@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 import {CURRENCIES, type Currency, getCurrency} from './currencies';
 
 const UNRANKED = Number.MAX_SAFE_INTEGER;
