@@ -6,6 +6,7 @@ import {
   buildIncomeSource,
 } from '../../../dev/samples/builders';
 import {openBackupScreen} from '../../../test/backupActions';
+import {createBackupDevice, runToCompletion} from '../../../test/backupHelpers';
 import {advanceTime, launchApp, renderApp} from '../../../test/renderApp';
 import {createTestDevice} from '../../../test/testDevice';
 import {
@@ -14,6 +15,7 @@ import {
   restartApp,
   selectOption,
 } from '../../../test/userActions';
+import {createBackup} from '../../services/backup/backups';
 
 const DARK_THEME_TEXT = {color: '#F3F4F6'};
 
@@ -73,13 +75,13 @@ describe('Settings rows', () => {
   });
 
   it('dates the last backup in the local time zone', async () => {
-    const device = await createTestDevice({
+    const device = await createBackupDevice({
       tier: 'tier1',
       timeZone: 'America/New_York',
+      now: '2027-01-20T21:00',
     });
-    await device.repositories.settings.updateSettings({
-      lastBackupAt: Date.parse('2027-01-21T02:00Z'),
-    });
+    await runToCompletion(createBackup(device, 'manual'));
+    device.setLocalTime('2027-01-21T10:00');
     await launchApp(device);
 
     await openTab('Settings');
@@ -180,6 +182,22 @@ describe('a manual backup that iCloud has not uploaded', () => {
 
     expect(
       screen.getByLabelText('iCloud backup, Not uploaded'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a backup that was deleted outside the app', () => {
+  it('is not shown as a date', async () => {
+    const {services} = await renderApp({tier: 'tier1'});
+    await openBackupScreen();
+    await pressButton('Back up now');
+    const [file] = await services.backupStorage.listFiles();
+    await services.backupStorage.deleteFile(file.fileName);
+
+    await pressButton('Back');
+
+    expect(
+      screen.getByLabelText('iCloud backup, Not in iCloud'),
     ).toBeOnTheScreen();
   });
 });

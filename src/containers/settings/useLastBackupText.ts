@@ -5,7 +5,7 @@ import {getLocalDateTime} from '../../domain/dates/localTime';
 import {useGetBackupFilesQuery} from '../../store/backupApi';
 import {useHasFeature, useSetting, useToday} from '../../store/hooks';
 
-/** Returns the day of the last backup, unless iCloud says that it has not left the phone. */
+/** Returns the day of the last backup, unless iCloud says that it does not have the file. */
 export function useLastBackupText(): string {
   const {clock} = useServices();
   const today = useToday();
@@ -21,6 +21,9 @@ export function useLastBackupText(): string {
     return 'None yet';
   }
   const file = files?.find(({createdAt}) => createdAt === lastBackupAt);
+  if (files && !file) {
+    return 'Not in iCloud';
+  }
   return file && file.uploadState !== 'uploaded'
     ? 'Not uploaded'
     : formatRelativeDate(
