@@ -1,8 +1,9 @@
 import {gzipSync} from 'node:zlib';
 import {openDatabase} from '../src/database/database';
 import {
-  createBackupIdentity,
+  type BackupFile,
   type BackupKind,
+  createBackupIdentity,
   identifyBackups,
 } from '../src/domain/backup/backupFile';
 import {addDays} from '../src/domain/dates/localDate';
@@ -14,7 +15,7 @@ import {
   type TestDeviceOptions,
 } from './testDevice';
 
-/** Fires the timers between an operation's slices until it settles. */
+/** Fires the timers between an operation's chunks until it settles. */
 export async function runToCompletion<Result>(operation: Promise<Result>) {
   await Promise.allSettled([operation, jest.runAllTimersAsync()]);
   return operation;
@@ -23,6 +24,20 @@ export async function runToCompletion<Result>(operation: Promise<Result>) {
 /** Uses Node's zlib, so the reader is tested against a second implementation. */
 export function compressDocument(document: unknown) {
   return new Uint8Array(gzipSync(JSON.stringify(document)));
+}
+
+/** Defaults to an uploaded automatic backup. */
+export function buildBackupFile(
+  createdAt: number,
+  overrides?: Partial<BackupFile>,
+): BackupFile {
+  return {
+    ...createBackupIdentity('auto', 'thisiphone', createdAt),
+    sizeBytes: 1000,
+    uploadState: 'uploaded',
+    isDownloaded: true,
+    ...overrides,
+  };
 }
 
 /** Returns a device that the backup workflows accept as their context. */

@@ -88,17 +88,17 @@ describe('the figures of each day of a generated ledger', () => {
     await fc.assert(
       fc.asyncProperty(ledgerArbitrary, async ledger => {
         const repositories = await createInMemoryRepositories(ledger);
-        const readSlice = (range: DateRange) =>
+        const readAggregate = (range: DateRange) =>
           readLedgerAggregate(repositories, range, today);
 
         const singleDays = await Promise.all(
           listDates(january).map(async date =>
-            summarizeDay(await readSlice(getDayRange(date)), date),
+            summarizeDay(await readAggregate(getDayRange(date)), date),
           ),
         );
-        const monthlyReport = createMonthlyReport(await readSlice(january));
+        const monthlyReport = createMonthlyReport(await readAggregate(january));
         const annualSummary = createAnnualSummary(
-          await readSlice(getYearRange(2027)),
+          await readAggregate(getYearRange(2027)),
         );
 
         expect(monthlyReport.days).toEqual(singleDays);

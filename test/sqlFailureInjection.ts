@@ -1,8 +1,5 @@
+import {DISK_FULL_MESSAGE, WRITE_PATTERN} from '../dev/fakes/faultyConnection';
 import type {SqlConnection} from '../src/database/sqlConnection';
-
-export const DISK_FULL_MESSAGE = 'database or disk is full';
-
-const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE)/;
 
 /**
  * Runs the operation and returns every statement, from BEGIN to COMMIT, of its

@@ -104,7 +104,7 @@ export function createFakeScanServices(
         faults.has('photoCancelled') ? null : createImageFile('jpg'),
     },
     cameraPermission: createFakeCameraPermission(faults),
-    systemSettings: {async openAppSettings() {}},
+    systemSettings: {async openAppSettings() {}, async openAppUpdates() {}},
     temporaryFiles,
     Camera: createFakeCamera(faults, () => createImageFile('jpeg')),
   };

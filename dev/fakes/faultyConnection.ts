@@ -4,7 +4,8 @@ import {waitForDelay} from './waitForDelay';
 
 const SLOW_READ_DELAY_MS = 5000;
 const FUTURE_SCHEMA_VERSION = 1000;
-const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/;
+export const DISK_FULL_MESSAGE = 'database or disk is full';
+export const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/;
 /** The reads that screens make. Start-up makes none of them. */
 const LEDGER_READ_PATTERN =
   /^\s*SELECT[^]*FROM (entries|incomeSources|fixedCosts)/;
@@ -30,7 +31,7 @@ export async function openFaultyConnection(
   return {
     async execute<Row>(sql: string, parameters?: SqlValue[]) {
       if (faults.has('diskFull') && WRITE_PATTERN.test(sql)) {
-        throw new Error('database or disk is full');
+        throw new Error(DISK_FULL_MESSAGE);
       }
       if (faults.has('databaseRead') && LEDGER_READ_PATTERN.test(sql)) {
         throw new Error('disk I/O error');

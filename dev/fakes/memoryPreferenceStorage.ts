@@ -1,5 +1,6 @@
 import type {PreferenceStorage} from '../../src/services/preferences/preferenceStorage';
 import type {Faults} from './faults';
+import {DISK_FULL_MESSAGE} from './faultyConnection';
 
 export function createMemoryPreferenceStorage(
   faults: Faults = new Set(),
@@ -9,7 +10,7 @@ export function createMemoryPreferenceStorage(
     getItem: async key => items.get(key) ?? null,
     async setItem(key, value) {
       if (faults.has('diskFull')) {
-        throw new Error('database or disk is full');
+        throw new Error(DISK_FULL_MESSAGE);
       }
       items.set(key, value);
     },

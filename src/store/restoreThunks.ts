@@ -1,5 +1,5 @@
 import type {BackupIdentity} from '../domain/backup/backupFile';
-import type {ProgressListener} from '../domain/backup/slices';
+import type {ProgressListener} from '../domain/backup/progress';
 import {
   applyRestore,
   type PreparedRestore,

@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import {DISK_FULL_MESSAGE} from '../../dev/fakes/faultyConnection';
 import {
   buildEntry,
   buildFixedCost,
@@ -7,7 +8,6 @@ import {
 import {runToCompletion} from '../../test/backupHelpers';
 import {createTestDevice} from '../../test/testDevice';
 import {
-  DISK_FULL_MESSAGE,
   dumpTables,
   runWithFailedStatement,
   listWriteTransactionStatements,
@@ -137,7 +137,7 @@ const MUTATIONS: [string, Mutation][] = [
 
 describe('a failure at any statement of a write transaction', () => {
   it.each(MUTATIONS)(
-    'rejects %s and changes nothing',
+    'rejects %s and leaves the database and session unchanged',
     async (_name, runMutation) => {
       const dryRun = await createFixture();
       const statements = await listWriteTransactionStatements(

@@ -12,19 +12,19 @@ import {YearBalanceCard} from './YearBalanceCard';
 import {YearGridCard} from './YearGridCard';
 
 interface AnnualSummaryContentProps {
-  ledger: LedgerAggregate;
+  aggregate: LedgerAggregate;
   actions: ReportActions;
 }
 
 export function AnnualSummaryContent({
-  ledger,
+  aggregate,
   actions,
 }: AnnualSummaryContentProps): ReactElement {
-  const summary = useMemo(() => createAnnualSummary(ledger), [ledger]);
+  const summary = useMemo(() => createAnnualSummary(aggregate), [aggregate]);
   if (summary.isEmpty) {
     return (
       <EmptyReport
-        ledger={ledger}
+        aggregate={aggregate}
         unit="year"
         actions={actions}
         onOpenDate={date => actions.onOpenYear(getYear(date))}

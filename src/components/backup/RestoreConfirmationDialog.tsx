@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
 import type {BackupIdentity} from '../../domain/backup/backupFile';
 import {UNDO_RETENTION_DAYS} from '../../domain/backup/rotation';
-import {formatCount, formatEntryCount} from '../../domain/text';
+import {formatCount, formatEntryCount} from '../../domain/formatCount';
 import {radius, spacing} from '../../styles/layout';
 import {Dialog} from '../ui/Dialog';
 import {FittedText} from '../ui/FittedText';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {describeSelectedDates} from '../../domain/calendar/describeDays';
-import {formatEntryCount} from '../../domain/text';
 import type {LocalDate} from '../../domain/dates/localDate';
+import {formatEntryCount} from '../../domain/formatCount';
 import {Dialog} from '../ui/Dialog';
 import {Notice} from '../ui/Notice';
 import type {DaySelection} from './daySelection';

@@ -14,20 +14,20 @@ import {Touchable} from '../ui/Touchable';
 
 interface DayAccrualsProps {
   /** Covers only day. */
-  ledger: LedgerAggregate;
+  aggregate: LedgerAggregate;
   day: DaySummary;
   onOpenFixedCosts(): void;
 }
 
 /** The amounts that count towards a day without being entries. */
 export function DayAccruals({
-  ledger,
+  aggregate,
   day,
   onOpenFixedCosts,
 }: DayAccrualsProps): ReactElement | null {
   const format = useAmountFormat();
-  const earnings = calculateIncomeMix(ledger).filter(slice =>
-    ledger.incomeSources.some(source => source.id === slice.id),
+  const earnings = calculateIncomeMix(aggregate).filter(slice =>
+    aggregate.incomeSources.some(source => source.id === slice.id),
   );
   if (earnings.length === 0 && day.fixedCostMinor === 0) {
     return null;

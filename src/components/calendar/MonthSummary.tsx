@@ -13,7 +13,7 @@ import {MonthTotalsCard} from './MonthTotalsCard';
 
 interface MonthSummaryProps {
   /** Covers one month. */
-  ledger: LedgerAggregate;
+  aggregate: LedgerAggregate;
   onShowToday(): void;
   onAddIncome(): void;
 }
@@ -31,11 +31,11 @@ function Explanation({text}: {text: string}): ReactElement {
 
 /** The month's totals, or the reason why it has none. */
 export function MonthSummary({
-  ledger,
+  aggregate,
   onShowToday,
   onAddIncome,
 }: MonthSummaryProps): ReactElement {
-  const {range, today, trackingStartDate} = ledger;
+  const {range, today, trackingStartDate} = aggregate;
   const month = getYearMonth(range.firstDate);
   const monthName = formatDate(month, 'month');
   const todayLink = month !== getYearMonth(today) && (
@@ -65,7 +65,7 @@ export function MonthSummary({
     <MonthTotalsCard
       title={range.lastDate < today ? monthName : `${monthName} so far`}
       accessory={todayLink}
-      totals={calculateTotals(ledger, range)}
+      totals={calculateTotals(aggregate, range)}
     />
   );
 }

@@ -39,24 +39,24 @@ export function EntryImpact({
 }: EntryImpactProps): ReactElement {
   const styles = useStyles();
   const {isMasked} = useAmountFormat();
-  const {todayLedger} = homeSummary;
+  const {todayAggregate} = homeSummary;
   const {localDate} = getDraftDateTime(draft, now);
   const aggregateBefore =
-    draft.original?.localDate === todayLedger.today
-      ? removeAmountFromToday(todayLedger, draft.original)
-      : todayLedger;
+    draft.original?.localDate === todayAggregate.today
+      ? removeAmountFromToday(todayAggregate, draft.original)
+      : todayAggregate;
   const hasAmount = amount.amountMinor > 0;
   // Beside the typed amount, the earning time would reveal a hidden wage.
   const earningTime =
     hasAmount && !isMasked
       ? describeEarningTime(
           amount.amountMinor,
-          todayLedger.incomeSources,
+          todayAggregate.incomeSources,
           localDate,
         )
       : null;
   const incomeStartDate = findLaterIncomeStartDate(
-    todayLedger.incomeSources,
+    todayAggregate.incomeSources,
     localDate,
   );
 
@@ -76,7 +76,7 @@ export function EntryImpact({
             dayBefore={createLiveDay(aggregateBefore)}
             dayAfter={createLiveDay(addAmountToToday(aggregateBefore, amount))}
             hasAmount={hasAmount}
-            status={getEarningStatus(todayLedger.incomeSources, now)}
+            status={getEarningStatus(todayAggregate.incomeSources, now)}
             msOfDay={now.msOfDay}
           />
         ) : (

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../contexts/ThemeContext';
+import {formatEntryCount} from '../../domain/formatCount';
 import type {EntryTotals} from '../../domain/reports/ledgerAggregate';
-import {formatEntryCount} from '../../domain/text';
 import {spacing} from '../../styles/layout';
 import {Card} from '../ui/Card';
 import {FittedText} from '../ui/FittedText';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatEntryCount} from '../../domain/text';
+import {formatEntryCount} from '../../domain/formatCount';
 import {Button} from '../ui/Button';
 import {Notice} from '../ui/Notice';
 import {ProgressBar} from '../ui/ProgressBar';

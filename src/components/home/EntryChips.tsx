@@ -17,7 +17,7 @@ export function EntryChips({
   summary,
   actions,
 }: EntryChipsProps): ReactElement | null {
-  const {latestEntries, entryCount, fixedCostMinor, todayLedger} = summary;
+  const {latestEntries, entryCount, fixedCostMinor, todayAggregate} = summary;
   const [initialIds] = useState(
     () => new Set(latestEntries.map(entry => entry.id)),
   );
@@ -28,7 +28,10 @@ export function EntryChips({
   return (
     <View style={styles.chips}>
       {latestEntries.map(entry => {
-        const category = findCategory(todayLedger.categories, entry.categoryId);
+        const category = findCategory(
+          todayAggregate.categories,
+          entry.categoryId,
+        );
         return (
           category && (
             <EntryChip
@@ -54,7 +57,7 @@ export function EntryChips({
         <EntryChip
           icon="list-outline"
           name={`${entryCount - latestEntries.length} more`}
-          onPress={() => actions.onOpenDay(todayLedger.today)}
+          onPress={() => actions.onOpenDay(todayAggregate.today)}
         />
       )}
     </View>

@@ -35,9 +35,9 @@ export function HomeContent({
   actions,
 }: HomeContentProps): ReactElement {
   const styles = useStyles();
-  const {liveDay, todayLedger, outlook} = summary;
+  const {liveDay, todayAggregate, outlook} = summary;
   const live = useLiveBalance(liveDay, clock);
-  const status = getEarningStatus(todayLedger.incomeSources, clock.now);
+  const status = getEarningStatus(todayAggregate.incomeSources, clock.now);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event =>
     scrollOffset.set(event.contentOffset.y),
@@ -60,7 +60,7 @@ export function HomeContent({
           <EntryChips summary={summary} actions={actions} />
           {status.kind === 'noIncome' && (
             <IncomePrompt
-              sources={todayLedger.incomeSources}
+              sources={todayAggregate.incomeSources}
               actions={actions}
             />
           )}
@@ -68,19 +68,22 @@ export function HomeContent({
             categories={summary.frequentCategories}
             onAddEntry={actions.onAddEntry}
           />
-          {todayLedger.trackingStartDate !== null && (
+          {todayAggregate.trackingStartDate !== null && (
             <>
               <TrendCard
                 days={summary.trendDays}
                 balanceMinor={summary.trendBalanceMinor}
-                today={todayLedger.today}
+                today={todayAggregate.today}
                 onOpenDay={actions.onOpenDay}
               />
               <TodayMixCard
-                todayLedger={todayLedger}
+                todayAggregate={todayAggregate}
                 msOfDay={clock.now.msOfDay}
               />
-              <MonthSpendingCard outlook={outlook} today={todayLedger.today} />
+              <MonthSpendingCard
+                outlook={outlook}
+                today={todayAggregate.today}
+              />
               <ForecastCard
                 outlook={outlook}
                 onOpenFixedCosts={actions.onOpenFixedCosts}

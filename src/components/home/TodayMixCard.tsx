@@ -13,12 +13,12 @@ import {Card} from '../ui/Card';
 const MAX_COLUMN_AMOUNT_LENGTH = 8;
 
 interface TodayMixCardProps {
-  todayLedger: LedgerAggregate;
+  todayAggregate: LedgerAggregate;
   msOfDay: number;
 }
 
 export function TodayMixCard({
-  todayLedger,
+  todayAggregate,
   msOfDay,
 }: TodayMixCardProps): ReactElement {
   const format = useAmountFormat();
@@ -26,12 +26,12 @@ export function TodayMixCard({
     {
       caption: 'in',
       emptyMessage: 'Nothing earned yet',
-      slices: calculateLiveIncomeMix(todayLedger, msOfDay),
+      slices: calculateLiveIncomeMix(todayAggregate, msOfDay),
     },
     {
       caption: 'out',
       emptyMessage: 'Nothing spent yet',
-      slices: calculateExpenseMix(todayLedger),
+      slices: calculateExpenseMix(todayAggregate),
     },
   ];
   const hasColumns = charts

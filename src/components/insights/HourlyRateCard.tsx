@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
+import {formatHours} from '../../domain/dates/formatDuration';
 import {formatAmount} from '../../domain/money/formatAmount';
-import {formatHours} from '../../domain/reports/countedHours';
 import type {Insights} from '../../domain/reports/insights';
 import {AmountText} from '../ui/AmountText';
 import {HeaderCard} from '../ui/HeaderCard';

@@ -10,15 +10,15 @@ import {IncomeSharesCard} from './IncomeSharesCard';
 import {SpendingHoursCard} from './SpendingHoursCard';
 
 interface InsightsContentProps {
-  ledger: LedgerAggregate;
+  aggregate: LedgerAggregate;
   actions: ReportActions;
 }
 
 export function InsightsContent({
-  ledger,
+  aggregate,
   actions,
 }: InsightsContentProps): ReactElement {
-  const insights = useMemo(() => createInsights(ledger), [ledger]);
+  const insights = useMemo(() => createInsights(aggregate), [aggregate]);
   if (insights.isEmpty) {
     return <EmptyLedger actions={actions} />;
   }

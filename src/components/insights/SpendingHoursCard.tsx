@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
+import {formatHours} from '../../domain/dates/formatDuration';
 import {formatAmount} from '../../domain/money/formatAmount';
-import {formatHours} from '../../domain/reports/countedHours';
 import {calculateEarningMs, type Insights} from '../../domain/reports/insights';
 import {CardFootnote} from '../report/CardFootnote';
 import {CategoryShareRow} from '../report/CategoryShareRow';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useAmountFormat} from '../../contexts/FormatContext';
+import {formatHours} from '../../domain/dates/formatDuration';
 import {formatAmount} from '../../domain/money/formatAmount';
 import {formatFixedPercent} from '../../domain/money/formatNumber';
 import type {CategoryShare} from '../../domain/reports/categoryShares';
-import {formatHours} from '../../domain/reports/countedHours';
 import {calculateEarningMs} from '../../domain/reports/insights';
 import {CategoryIcon} from '../categories/CategoryIcon';
 import {ShareRow} from './ShareRow';

@@ -6,7 +6,7 @@ import {StateMessage} from '../ui/StateMessage';
 import {EmptyLedger, type EmptyLedgerActions} from './EmptyLedger';
 
 interface EmptyReportProps {
-  ledger: LedgerAggregate;
+  aggregate: LedgerAggregate;
   unit: 'month' | 'year';
   actions: EmptyLedgerActions;
   onOpenDate(date: LocalDate): void;
@@ -14,7 +14,7 @@ interface EmptyReportProps {
 
 /** Replaces the report of a month or year that has no tracked day. */
 export function EmptyReport({
-  ledger: {trackingStartDate, today},
+  aggregate: {trackingStartDate, today},
   unit,
   actions,
   onOpenDate,

@@ -20,20 +20,20 @@ import {MonthBalanceCard} from './MonthBalanceCard';
 import type {ReportActions} from './reportActions';
 
 interface MonthlyReportContentProps {
-  ledger: LedgerAggregate;
+  aggregate: LedgerAggregate;
   actions: ReportActions;
 }
 
 export function MonthlyReportContent({
-  ledger,
+  aggregate,
   actions,
 }: MonthlyReportContentProps): ReactElement {
   const format = useAmountFormat();
-  const report = useMemo(() => createMonthlyReport(ledger), [ledger]);
+  const report = useMemo(() => createMonthlyReport(aggregate), [aggregate]);
   if (report.isEmpty) {
     return (
       <EmptyReport
-        ledger={ledger}
+        aggregate={aggregate}
         unit="month"
         actions={actions}
         onOpenDate={date => actions.onOpenMonth(getYearMonth(date))}
@@ -43,8 +43,8 @@ export function MonthlyReportContent({
 
   const earningsText = describeEarnings(report, format);
   const incomeStartDate = findLaterIncomeStartDate(
-    ledger.incomeSources,
-    getTrackedRange(ledger, ledger.range).firstDate,
+    aggregate.incomeSources,
+    getTrackedRange(aggregate, aggregate.range).firstDate,
   );
   return (
     <>

@@ -5,22 +5,22 @@ import {spacing} from '../../styles/layout';
 import {type Loadable, LoadableView} from '../ui/LoadableView';
 
 interface SegmentLayoutProps {
-  /** Stays usable while ledger loads or fails. */
+  /** Stays usable while aggregate loads or fails. */
   picker: ReactNode;
-  ledger: Loadable<LedgerAggregate>;
-  children(ledger: LedgerAggregate): ReactNode;
+  aggregate: Loadable<LedgerAggregate>;
+  children(aggregate: LedgerAggregate): ReactNode;
 }
 
 /** One segment of the Report tab: a period picker above that period's cards. */
 export function SegmentLayout({
   picker,
-  ledger,
+  aggregate,
   children,
 }: SegmentLayoutProps): ReactElement {
   return (
     <>
       <View style={styles.picker}>{picker}</View>
-      <LoadableView loadable={ledger}>{children}</LoadableView>
+      <LoadableView loadable={aggregate}>{children}</LoadableView>
     </>
   );
 }

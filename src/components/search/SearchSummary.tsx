@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAmountFormat} from '../../contexts/FormatContext';
+import {formatCount} from '../../domain/formatCount';
 import {
   formatAmount,
   formatSignedAmount,
 } from '../../domain/money/formatAmount';
 import type {EntryTotals} from '../../domain/reports/ledgerAggregate';
-import {formatCount} from '../../domain/text';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../styles/layout';
 import {AmountText} from '../ui/AmountText';

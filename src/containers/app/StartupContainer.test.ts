@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {Linking} from 'react-native';
 import {buildEntry} from '../../../dev/samples/builders';
 import {launchApp, renderApp} from '../../../test/renderApp';
 import {createTestDevice} from '../../../test/testDevice';
@@ -28,7 +27,7 @@ describe('a database from a later release', () => {
   async function launchWithNewerDatabase() {
     const device = await createTestDevice();
     await device.connection.execute('PRAGMA user_version = 99');
-    await launchApp(device);
+    return launchApp(device);
   }
 
   it('asks for an update', async () => {
@@ -44,13 +43,15 @@ describe('a database from a later release', () => {
   });
 
   it('leads to the updates in the App Store', async () => {
-    await launchWithNewerDatabase();
+    const {services} = await launchWithNewerDatabase();
+    const openAppUpdates = jest.spyOn(
+      services.systemSettings,
+      'openAppUpdates',
+    );
 
     await pressButton('Open the App Store');
 
-    expect(Linking.openURL).toHaveBeenCalledWith(
-      'itms-apps://apps.apple.com/updates',
-    );
+    expect(openAppUpdates).toHaveBeenCalledTimes(1);
   });
 });
 

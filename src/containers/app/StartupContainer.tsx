@@ -5,7 +5,6 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {Linking} from 'react-native';
 import {Provider} from 'react-redux';
 import {ThemeProvider} from '../../components/ui/ThemeProvider';
 import {useServices} from '../../contexts/ServicesContext';
@@ -16,8 +15,6 @@ import {UpdateRequiredScreen} from '../../screens/app/UpdateRequiredScreen';
 import {openStore} from '../../store/openStore';
 import type {AppStore} from '../../store/store';
 import {SessionContainer} from './SessionContainer';
-
-const APP_STORE_UPDATES_URL = 'itms-apps://apps.apple.com/updates';
 
 type StartupStatus = 'opening' | 'failed' | 'databaseTooNew';
 
@@ -56,7 +53,7 @@ export function StartupContainer({
       )}
       {status === 'databaseTooNew' && (
         <UpdateRequiredScreen
-          onOpenAppStore={() => Linking.openURL(APP_STORE_UPDATES_URL)}
+          onOpenAppStore={() => services.systemSettings.openAppUpdates()}
         />
       )}
     </ThemeProvider>

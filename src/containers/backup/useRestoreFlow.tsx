@@ -6,7 +6,7 @@ import {Dialog} from '../../components/ui/Dialog';
 import {useServices} from '../../contexts/ServicesContext';
 import {AppError, getErrorCode} from '../../domain/AppError';
 import type {BackupIdentity} from '../../domain/backup/backupFile';
-import type {ProgressListener} from '../../domain/backup/slices';
+import type {ProgressListener} from '../../domain/backup/progress';
 import type {PreparedRestore} from '../../services/backup/restore';
 import {useAppDispatch, useSetting} from '../../store/hooks';
 import {loadBackup, restoreBackup} from '../../store/restoreThunks';

@@ -20,7 +20,7 @@ export function CalendarContainer(): ReactElement {
   // Null follows today into the next month.
   const [chosenMonth, setChosenMonth] = useState<YearMonth | null>(null);
   const month = chosenMonth ?? currentMonth;
-  const ledger = useLedgerAggregate(getMonthRange(month));
+  const aggregate = useLedgerAggregate(getMonthRange(month));
   const lastEntryDate = useGetLastEntryDateQuery(undefined, {
     skip: !useIsFocused(),
   });
@@ -28,7 +28,7 @@ export function CalendarContainer(): ReactElement {
 
   return (
     <CalendarScreen
-      ledger={combineFailures(ledger, lastEntryDate)}
+      aggregate={combineFailures(aggregate, lastEntryDate)}
       today={today}
       monthPicker={{
         month,

@@ -12,12 +12,12 @@ export function DayDetailContainer({
 }: RootScreenProps<'DayDetail'>): ReactElement {
   const {date} = route.params;
   const range = getDayRange(date);
-  const ledger = useLedgerAggregate(range);
+  const aggregate = useLedgerAggregate(range);
   const pagedEntries = usePagedEntries({range});
   return (
     <DayDetailScreen
       date={date}
-      ledger={combineFailures(ledger, pagedEntries.entries)}
+      aggregate={combineFailures(aggregate, pagedEntries.entries)}
       pagedEntries={pagedEntries}
       onAddEntry={() => navigation.navigate('QuickEntry', {localDate: date})}
       onOpenIncome={() => navigation.navigate('IncomeSources')}

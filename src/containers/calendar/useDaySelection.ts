@@ -2,8 +2,8 @@ import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import type {DaySelection} from '../../components/calendar/daySelection';
-import {formatEntryCount} from '../../domain/text';
 import type {LocalDate} from '../../domain/dates/localDate';
+import {formatEntryCount} from '../../domain/formatCount';
 import {
   useDeleteMatchingEntriesMutation,
   useGetEntryTotalsQuery,

@@ -20,7 +20,8 @@ export function HomeContainer(): ReactElement {
   const [updatePreferences] = useUpdatePreferencesMutation();
   const reportFailure = useFailureToast();
   // Just after the date changes, data still holds the previous day.
-  const summary = data?.todayLedger.today === now.localDate ? data : undefined;
+  const summary =
+    data?.todayAggregate.today === now.localDate ? data : undefined;
 
   return (
     <HomeScreen

@@ -10,7 +10,7 @@ import {PRODUCT_IDS} from '../../domain/membership/products';
 import {
   BILLING_TIMEOUT_MS,
   INTERACTIVE_BILLING_TIMEOUT_MS,
-} from '../../store/membershipApi';
+} from '../../services/billing/callBilling';
 
 const BUY_PLUS = 'Buy Plus for $4.99';
 const BUY_PRO = 'Buy Pro for $12.99';

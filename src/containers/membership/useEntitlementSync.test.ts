@@ -4,7 +4,7 @@ import {advanceTime, renderApp} from '../../../test/renderApp';
 import type {TestDevice} from '../../../test/testDevice';
 import {returnFromBackground} from '../../../test/userActions';
 import {PRODUCT_IDS} from '../../domain/membership/products';
-import {BILLING_TIMEOUT_MS} from '../../store/membershipApi';
+import {BILLING_TIMEOUT_MS} from '../../services/billing/callBilling';
 
 async function getCachedTier({repositories}: TestDevice) {
   const {tier} = await repositories.entitlement.getEntitlement();

@@ -17,10 +17,10 @@ export function AnnualSummaryContainer({
   actions,
 }: AnnualSummaryContainerProps): ReactElement {
   const today = useToday();
-  const ledger = useLedgerAggregate(getYearRange(year));
+  const aggregate = useLedgerAggregate(getYearRange(year));
   return (
     <SegmentLayout
-      ledger={ledger}
+      aggregate={aggregate}
       picker={
         <YearPicker
           year={year}
@@ -28,7 +28,7 @@ export function AnnualSummaryContainer({
           onChange={actions.onOpenYear}
         />
       }>
-      {data => <AnnualSummaryContent ledger={data} actions={actions} />}
+      {data => <AnnualSummaryContent aggregate={data} actions={actions} />}
     </SegmentLayout>
   );
 }

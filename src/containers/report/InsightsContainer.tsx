@@ -19,17 +19,17 @@ export function InsightsContainer({
   period,
   actions,
 }: InsightsContainerProps): ReactElement {
-  const ledger = useLedgerAggregate(getInsightsRange(period, useToday()));
+  const aggregate = useLedgerAggregate(getInsightsRange(period, useToday()));
   return (
     <SegmentLayout
-      ledger={ledger}
+      aggregate={aggregate}
       picker={
         <InsightsPeriodPicker
           period={period}
           onChange={actions.onChangeInsightsPeriod}
         />
       }>
-      {data => <InsightsContent ledger={data} actions={actions} />}
+      {data => <InsightsContent aggregate={data} actions={actions} />}
     </SegmentLayout>
   );
 }

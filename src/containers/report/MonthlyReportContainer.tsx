@@ -21,10 +21,10 @@ export function MonthlyReportContainer({
   actions,
 }: MonthlyReportContainerProps): ReactElement {
   const today = useToday();
-  const ledger = useLedgerAggregate(getMonthRange(month));
+  const aggregate = useLedgerAggregate(getMonthRange(month));
   return (
     <SegmentLayout
-      ledger={ledger}
+      aggregate={aggregate}
       picker={
         <MonthPicker
           month={month}
@@ -32,7 +32,7 @@ export function MonthlyReportContainer({
           onChange={actions.onOpenMonth}
         />
       }>
-      {data => <MonthlyReportContent ledger={data} actions={actions} />}
+      {data => <MonthlyReportContent aggregate={data} actions={actions} />}
     </SegmentLayout>
   );
 }

@@ -22,7 +22,7 @@ export async function readHomeSummary(
   );
   return summarizeHome({
     recentAggregate,
-    todayLedger: await addCategoryTotals(repositories, {
+    todayAggregate: await addCategoryTotals(repositories, {
       ...recentAggregate,
       range: todayRange,
     }),

@@ -1,8 +1,9 @@
 import type {Ledger} from '../../domain/backup/ledger';
-import {mapSlices, type ProgressListener} from '../../domain/backup/slices';
+import {mapChunks} from '../../domain/backup/mapChunks';
+import {type ProgressListener} from '../../domain/backup/progress';
 import type {Repositories} from '../repositories';
 
-const ENTRIES_PER_SLICE = 500;
+const ENTRIES_PER_CHUNK = 500;
 
 export async function replaceLedger(
   {categories, entries, fixedCosts, incomeSources, settings}: Repositories,
@@ -27,9 +28,9 @@ export async function replaceLedger(
     await fixedCosts.saveItem(fixedCost);
   }
   const entryCount = ledger.entries.length;
-  await mapSlices(
+  await mapChunks(
     entryCount,
-    ENTRIES_PER_SLICE,
+    ENTRIES_PER_CHUNK,
     async (startIndex, endIndex) => {
       await entries.saveMany(ledger.entries.slice(startIndex, endIndex));
       onProgress(endIndex / entryCount);

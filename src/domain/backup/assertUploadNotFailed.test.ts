@@ -1,13 +1,9 @@
+import {buildBackupFile} from '../../../test/backupHelpers';
 import {assertUploadNotFailed} from './assertUploadNotFailed';
-import {createBackupIdentity, type UploadState} from './backupFile';
+import type {UploadState} from './backupFile';
 
 function buildFile(date: string, uploadState: UploadState) {
-  return {
-    ...createBackupIdentity('auto', 'thisiphone', Date.parse(date)),
-    sizeBytes: 1000,
-    isDownloaded: true,
-    uploadState,
-  };
+  return buildBackupFile(Date.parse(date), {uploadState});
 }
 
 describe('assertUploadNotFailed', () => {

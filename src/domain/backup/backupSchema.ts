@@ -125,7 +125,7 @@ export const entrySchema = v.object({
   updatedAt: timestampSchema,
 });
 
-/** The current version. Its entries are checked against entrySchema in slices. */
+/** The current version. Its entries are checked against entrySchema in chunks. */
 export const documentSchema = v.object({
   currencyCode: v.string(),
   storedMinorDigits: createIntegerSchema(0, MAX_STORED_MINOR_DIGITS),

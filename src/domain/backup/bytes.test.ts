@@ -5,13 +5,13 @@ const bytes = Uint8Array.from({length: 100_001}, (_, index) => index % 251);
 const base64 = Buffer.from(bytes).toString('base64');
 
 describe('encodeBase64', () => {
-  it('matches Node across slices', async () => {
+  it('matches Node across chunks', async () => {
     expect(await runToCompletion(encodeBase64(bytes))).toBe(base64);
   });
 });
 
 describe('decodeBase64', () => {
-  it('matches Node across slices', async () => {
+  it('matches Node across chunks', async () => {
     const decodedBytes = await runToCompletion(decodeBase64(base64));
 
     expect(Buffer.compare(decodedBytes, bytes)).toBe(0);

@@ -1,10 +1,10 @@
 import ZlibBuffer from 'react-zlib-js/buffer.js';
 import {sumBy} from '../sumBy';
-import {mapSlices} from './slices';
+import {mapChunks} from './mapChunks';
 
 /** Base64 maps a group of 3 bytes to 4 characters, so whole groups concatenate. */
-const GROUPS_PER_SLICE = 4096;
-const COMPARED_BYTES_PER_SLICE = 32_768;
+const GROUPS_PER_CHUNK = 4096;
+const COMPARED_BYTES_PER_CHUNK = 32_768;
 
 /** ZlibBuffer.concat copies byte by byte in JavaScript, which blocks for too long. */
 export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
@@ -18,9 +18,9 @@ export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
 }
 
 export async function encodeBase64(bytes: Uint8Array): Promise<string> {
-  const parts = await mapSlices(
+  const parts = await mapChunks(
     bytes.length,
-    GROUPS_PER_SLICE * 3,
+    GROUPS_PER_CHUNK * 3,
     (startIndex, endIndex) =>
       ZlibBuffer.from(bytes.subarray(startIndex, endIndex)).toString('base64'),
   );
@@ -28,9 +28,9 @@ export async function encodeBase64(bytes: Uint8Array): Promise<string> {
 }
 
 export async function decodeBase64(base64: string): Promise<Uint8Array> {
-  const chunks = await mapSlices(
+  const chunks = await mapChunks(
     base64.length,
-    GROUPS_PER_SLICE * 4,
+    GROUPS_PER_CHUNK * 4,
     (startIndex, endIndex) =>
       ZlibBuffer.from(base64.slice(startIndex, endIndex), 'base64'),
   );
@@ -44,9 +44,9 @@ export async function areBytesEqual(
   if (first.length !== second.length) {
     return false;
   }
-  const results = await mapSlices(
+  const results = await mapChunks(
     first.length,
-    COMPARED_BYTES_PER_SLICE,
+    COMPARED_BYTES_PER_CHUNK,
     (startIndex, endIndex) =>
       first
         .subarray(startIndex, endIndex)

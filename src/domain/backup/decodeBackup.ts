@@ -4,15 +4,11 @@ import {BackupError} from './backupError';
 import {documentSchema, entrySchema, parseValue} from './backupSchema';
 import {decompressText} from './gzip';
 import type {Ledger} from './ledger';
-import {
-  ignoreProgress,
-  mapSlices,
-  type ProgressListener,
-  scaleProgress,
-} from './slices';
+import {mapChunks} from './mapChunks';
+import {ignoreProgress, type ProgressListener, scaleProgress} from './progress';
 import {upgradeDocument} from './upgradeDocument';
 
-const ENTRIES_PER_SLICE = 250;
+const ENTRIES_PER_CHUNK = 250;
 
 function parseJson(text: string): unknown {
   try {
@@ -26,9 +22,9 @@ async function parseEntries(
   rows: unknown[],
   onProgress: ProgressListener,
 ): Promise<Entry[]> {
-  const slices = await mapSlices(
+  const chunks = await mapChunks(
     rows.length,
-    ENTRIES_PER_SLICE,
+    ENTRIES_PER_CHUNK,
     (startIndex, endIndex) => {
       onProgress(endIndex / rows.length);
       return rows
@@ -38,7 +34,7 @@ async function parseEntries(
         );
     },
   );
-  return slices.flat();
+  return chunks.flat();
 }
 
 /** Returns the upgraded, fully validated content of a file, or throws a BackupError. */

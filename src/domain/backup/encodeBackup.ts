@@ -1,17 +1,17 @@
 import {BACKUP_FORMAT, CURRENT_SCHEMA_VERSION} from './backupSchema';
 import {compressText} from './gzip';
 import type {Ledger} from './ledger';
-import {ignoreProgress, type ProgressListener} from './slices';
+import {ignoreProgress, type ProgressListener} from './progress';
 
 /**
- * The work for one slice, in characters of JSON. iOS fires the timer between two
- * slices on its next frame, so one should take a good part of a frame, not more.
+ * The work for one chunk, in characters of JSON. iOS fires the timer between two
+ * chunks on its next frame, so one should take a good part of a frame, not more.
  */
-const MAX_SLICE_COST = 20_000;
+const MAX_CHUNK_COST = 20_000;
 /** A note's character takes up to 3 bytes, and compresses slowly. */
 const EXTRA_NOTE_CHARACTER_COST = 3;
 
-/** Yields one JSON document in slices, so the whole text is never in memory. */
+/** Yields one JSON document in chunks, so the whole text is never in memory. */
 function* serializeLedger(
   {entries, ...otherFields}: Ledger,
   onProgress: ProgressListener,
@@ -21,19 +21,19 @@ function* serializeLedger(
     schemaVersion: CURRENT_SCHEMA_VERSION,
     ...otherFields,
   });
-  let slice = `${jsonWithoutEntries.slice(0, -1)},"entries":[`;
+  let chunk = `${jsonWithoutEntries.slice(0, -1)},"entries":[`;
   let noteCost = 0;
   for (const [index, entry] of entries.entries()) {
-    slice += (index === 0 ? '' : ',') + JSON.stringify(entry);
+    chunk += (index === 0 ? '' : ',') + JSON.stringify(entry);
     noteCost += entry.note.length * EXTRA_NOTE_CHARACTER_COST;
-    if (slice.length + noteCost >= MAX_SLICE_COST) {
-      yield slice;
-      slice = '';
+    if (chunk.length + noteCost >= MAX_CHUNK_COST) {
+      yield chunk;
+      chunk = '';
       noteCost = 0;
       onProgress(index / entries.length);
     }
   }
-  yield `${slice}]}`;
+  yield `${chunk}]}`;
   onProgress(1);
 }
 

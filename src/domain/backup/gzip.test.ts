@@ -1,7 +1,7 @@
 import {gzipSync} from 'node:zlib';
 import {runToCompletion} from '../../../test/backupHelpers';
 import {compressText, decompressText} from './gzip';
-import {ignoreProgress} from './slices';
+import {ignoreProgress} from './progress';
 
 describe('decompressText', () => {
   it('keeps characters that span two output chunks', async () => {

@@ -2,7 +2,7 @@ import zlib, {type ZlibError, type ZlibStream} from 'react-zlib-js';
 import ZlibBuffer from 'react-zlib-js/buffer.js';
 import {BackupError} from './backupError';
 import {concatenateBytes} from './bytes';
-import type {ProgressListener} from './slices';
+import type {ProgressListener} from './progress';
 
 const MAX_BACKUP_SIZE_BYTES = 200_000_000;
 
@@ -87,16 +87,16 @@ function assertWithinSizeLimit(sizeBytes: number, maxSizeBytes: number): void {
   }
 }
 
-/** Compresses one slice at a time. Refuses a result that decompressText would refuse. */
+/** Compresses one chunk at a time. Refuses a result that decompressText would refuse. */
 export async function compressText(
-  textSlices: Iterable<string>,
+  textChunks: Iterable<string>,
   maxSizeBytes: number = MAX_BACKUP_SIZE_BYTES,
 ): Promise<Uint8Array> {
   const stream = zlib.createGzip(COMPRESSION_OPTIONS);
   const chunks: Uint8Array[] = [];
   stream.on('data', chunk => chunks.push(chunk));
   const encoder = new TextEncoder();
-  for (const text of textSlices) {
+  for (const text of textChunks) {
     await writeChunk(stream, encoder.encode(text));
   }
   await endStream(stream);

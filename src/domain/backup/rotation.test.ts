@@ -1,18 +1,6 @@
-import {type BackupFile, createBackupIdentity} from './backupFile';
+import {buildBackupFile} from '../../../test/backupHelpers';
+import type {BackupFile} from './backupFile';
 import {selectExpiredFiles} from './rotation';
-
-function buildFile(
-  createdAt: number,
-  overrides?: Partial<BackupFile>,
-): BackupFile {
-  return {
-    ...createBackupIdentity('auto', 'thisiphone', createdAt),
-    sizeBytes: 1000,
-    uploadState: 'uploaded',
-    isDownloaded: true,
-    ...overrides,
-  };
-}
 
 /** Returns files with createdAt from newestTime down to oldestTime. */
 function buildFiles(
@@ -21,12 +9,12 @@ function buildFiles(
   overrides?: Partial<BackupFile>,
 ) {
   return Array.from({length: newestTime - oldestTime + 1}, (_, index) =>
-    buildFile(newestTime - index, overrides),
+    buildBackupFile(newestTime - index, overrides),
   );
 }
 
 function selectExpiredTimes(files: BackupFile[], verifiedTime: number) {
-  return selectExpiredFiles(files, buildFile(verifiedTime)).map(
+  return selectExpiredFiles(files, buildBackupFile(verifiedTime)).map(
     file => file.createdAt,
   );
 }
@@ -40,7 +28,7 @@ describe('selectExpiredFiles', () => {
     ['a manual file', {kind: 'manual'}],
     ['a file of another installation', {installationId: 'otherphone'}],
   ])('keeps %s', (_title, overrides) => {
-    const files = [...buildFiles(31, 2), buildFile(1, overrides)];
+    const files = [...buildFiles(31, 2), buildBackupFile(1, overrides)];
 
     expect(selectExpiredTimes(files, 31)).toEqual([]);
   });

@@ -1,8 +1,8 @@
-import {formatDuration} from '../dates/formatDate';
+import {formatDuration} from '../dates/formatDuration';
 import type {LocalDate} from '../dates/localDate';
+import {formatCount} from '../formatCount';
 import type {IncomeSource} from '../recurring/incomeSource';
 import {sumBy} from '../sumBy';
-import {formatCount} from '../text';
 import {
   calculateCountedMs,
   createEarningWindow,

@@ -1,5 +1,6 @@
 import {formatDate} from '../dates/formatDate';
 import {getYear, getYearMonth, type LocalDate} from '../dates/localDate';
+import {formatCount, formatEntryCount} from '../formatCount';
 import type {AmountFormat} from '../money/amountFormat';
 import {formatSignedAmount} from '../money/formatAmount';
 import {
@@ -7,7 +8,6 @@ import {
   type DaySummary,
   isDayTracked,
 } from '../reports/daySummary';
-import {formatCount, formatEntryCount} from '../text';
 
 /** Returns what VoiceOver reads for a calendar cell. */
 export function describeDay(day: DaySummary, format: AmountFormat): string {

@@ -61,14 +61,3 @@ export function formatWeekday(weekday: number): string {
 export function formatTime(msOfDay: number, uses24HourClock: boolean): string {
   return moment.utc(msOfDay).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
 }
-
-/** Returns "14 h 30 min", "2 h", "5 min" or "Under 1 min". */
-export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.round(moment.duration(durationMs).asMinutes());
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) {
-    return minutes === 0 ? 'Under 1 min' : `${minutes} min`;
-  }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}

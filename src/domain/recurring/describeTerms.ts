@@ -1,10 +1,10 @@
 import {formatDate, formatTime, formatWeekday} from '../dates/formatDate';
 import {listWeekdays, type LocalDate} from '../dates/localDate';
 import {convertToMsOfDay} from '../dates/localTime';
+import {formatCount} from '../formatCount';
 import type {AmountFormat} from '../money/amountFormat';
 import {formatAmount} from '../money/formatAmount';
 import type {RegionSettings} from '../settings';
-import {formatCount} from '../text';
 import type {Cycle, CycleTerms} from './cycle';
 import type {IncomeTerms} from './incomeSource';
 import {findPeriodOn, isPeriodEmpty} from './periods';

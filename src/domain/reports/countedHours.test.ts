@@ -3,7 +3,6 @@ import {
   buildIncomePeriod,
   buildIncomeSource,
 } from '../../../dev/samples/builders';
-import {buildAmountFormat} from '../../../test/regions';
 import {
   calculateCountedMs,
   listEarningWindows,
@@ -16,7 +15,7 @@ import {
 } from '../dates/localDate';
 import {MS_PER_HOUR} from '../dates/localTime';
 import {sumBy} from '../sumBy';
-import {formatHours, sumCountedMs} from './countedHours';
+import {sumCountedMs} from './countedHours';
 
 const FEBRUARY = getMonthRange('2027-02');
 const OFFICE_HOURS = {workStart: '09:00', workEnd: '17:00'};
@@ -69,18 +68,6 @@ describe('sumCountedMs', () => {
         expect(sumCountedMs(sources, FEBRUARY)).toBe(expectedMs);
       }),
       {seed: 2027},
-    );
-  });
-});
-
-describe('formatHours', () => {
-  it.each([
-    [4.5, '4 h 30 min'],
-    [10.4, '10 h'],
-    [8760, '8,760 h'],
-  ])('formats %d hours as %s', (hourCount, expectedText) => {
-    expect(formatHours(hourCount * MS_PER_HOUR, buildAmountFormat())).toBe(
-      expectedText,
     );
   });
 });

@@ -2,7 +2,6 @@ import {
   calculateCountedMs,
   listEarningWindows,
 } from '../balance/earningWindows';
-import {formatDuration} from '../dates/formatDate';
 import {
   addDays,
   countWeekdays,
@@ -11,15 +10,9 @@ import {
   getWeekday,
   listDates,
 } from '../dates/localDate';
-import {MS_PER_HOUR} from '../dates/localTime';
-import type {AmountFormat} from '../money/amountFormat';
-import {groupDigits} from '../money/formatAmount';
 import type {IncomeSource} from '../recurring/incomeSource';
 import {intersectPeriod} from '../recurring/periods';
 import {sumBy} from '../sumBy';
-
-/** A duration of this many hours or more is shown without minutes. */
-const WHOLE_HOURS_THRESHOLD = 10;
 
 /** Splits range at every date on which a period of sources starts or ends. */
 function splitRangeByPeriods(
@@ -57,12 +50,4 @@ export function sumCountedMs(
         countWeekdays(subrange, [getWeekday(date)]),
     );
   });
-}
-
-/** Returns "4 h 30 min" or "1,420 h". */
-export function formatHours(durationMs: number, format: AmountFormat): string {
-  const hourCount = durationMs / MS_PER_HOUR;
-  return hourCount < WHOLE_HOURS_THRESHOLD
-    ? formatDuration(durationMs)
-    : `${groupDigits(hourCount.toFixed(0), format)} h`;
 }

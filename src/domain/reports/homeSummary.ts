@@ -26,7 +26,7 @@ export const RANKED_ENTRY_COUNT = 100;
 const FREQUENT_CATEGORY_COUNT = 5;
 
 export interface HomeSummary {
-  todayLedger: LedgerAggregate;
+  todayAggregate: LedgerAggregate;
   liveDay: LiveDay;
   /** Up to LATEST_ENTRY_COUNT of today's entries, newest first. */
   latestEntries: Entry[];
@@ -39,7 +39,10 @@ export interface HomeSummary {
   outlook: MonthOutlook;
 }
 
-interface HomeInput extends Pick<HomeSummary, 'todayLedger' | 'latestEntries'> {
+interface HomeInput extends Pick<
+  HomeSummary,
+  'todayAggregate' | 'latestEntries'
+> {
   /** Covers getHomeRange(today). */
   recentAggregate: DailyAggregate;
   entryCountsByCategoryId: Record<string, number>;
@@ -60,24 +63,24 @@ export function getHomeRange(today: LocalDate): DateRange {
 
 /** Equally used categories stay in the user's order. */
 function listFrequentCategories({
-  todayLedger,
+  todayAggregate,
   entryCountsByCategoryId,
 }: HomeInput): Category[] {
   const countEntries = (category: Category): number =>
     entryCountsByCategoryId[category.id] ?? 0;
-  return listSelectableCategories(todayLedger.categories, 'expense')
+  return listSelectableCategories(todayAggregate.categories, 'expense')
     .sort((first, second) => countEntries(second) - countEntries(first))
     .slice(0, FREQUENT_CATEGORY_COUNT);
 }
 
 export function summarizeHome(input: HomeInput): HomeSummary {
-  const {todayLedger, recentAggregate, latestEntries} = input;
-  const {today} = todayLedger;
-  const {entryCount, fixedCostMinor} = summarizeDay(todayLedger, today);
+  const {todayAggregate, recentAggregate, latestEntries} = input;
+  const {today} = todayAggregate;
+  const {entryCount, fixedCostMinor} = summarizeDay(todayAggregate, today);
   const trendRange = getTrendRange(today);
   return {
-    todayLedger,
-    liveDay: createLiveDay(todayLedger),
+    todayAggregate,
+    liveDay: createLiveDay(todayAggregate),
     latestEntries,
     entryCount,
     fixedCostMinor,
@@ -91,12 +94,12 @@ export function summarizeHome(input: HomeInput): HomeSummary {
 
 /** Returns today's income mix with each source's earnings up to msOfDay. */
 export function calculateLiveIncomeMix(
-  todayLedger: LedgerAggregate,
+  todayAggregate: LedgerAggregate,
   msOfDay: number,
 ): MixSlice[] {
-  return calculateIncomeMix(todayLedger, source =>
+  return calculateIncomeMix(todayAggregate, source =>
     calculateEarnedAmount(
-      listEarningWindows([source], todayLedger.today),
+      listEarningWindows([source], todayAggregate.today),
       msOfDay,
     ),
   );

@@ -1,7 +1,7 @@
 import {getYearMonth, type YearMonth} from '../dates/localDate';
+import {formatCount} from '../formatCount';
 import type {AmountFormat} from '../money/amountFormat';
 import {formatAmount} from '../money/formatAmount';
-import {formatCount} from '../text';
 import {type DaySummary, isDayTracked, summarizeDays} from './daySummary';
 import type {LedgerAggregate} from './ledgerAggregate';
 import {calculateExpenseMix, calculateIncomeMix, type MixSlice} from './mix';

@@ -20,13 +20,13 @@ import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {describeDayCounts} from '../../domain/calendar/describeDays';
 import {getYearMonth, type LocalDate} from '../../domain/dates/localDate';
+import {formatCount, formatEntryCount} from '../../domain/formatCount';
 import {summarizeDays} from '../../domain/reports/daySummary';
 import type {LedgerAggregate} from '../../domain/reports/ledgerAggregate';
-import {formatCount, formatEntryCount} from '../../domain/text';
 import {spacing} from '../../styles/layout';
 
 interface CalendarScreenProps {
-  ledger: Loadable<LedgerAggregate>;
+  aggregate: Loadable<LedgerAggregate>;
   today: LocalDate;
   monthPicker: MonthPickerProps;
   /** Null outside select mode. */
@@ -53,7 +53,7 @@ function describeSelection({
 }
 
 export function CalendarScreen({
-  ledger,
+  aggregate,
   today,
   monthPicker,
   selection,
@@ -63,8 +63,9 @@ export function CalendarScreen({
   onAddIncome,
 }: CalendarScreenProps): ReactElement {
   const days = useMemo(
-    () => (ledger.data ? summarizeDays(ledger.data, ledger.data.range) : []),
-    [ledger.data],
+    () =>
+      aggregate.data ? summarizeDays(aggregate.data, aggregate.data.range) : [],
+    [aggregate.data],
   );
 
   const header: ScreenHeaderProps = selection
@@ -76,7 +77,7 @@ export function CalendarScreen({
     : {
         title: 'Calendar',
         subtitle:
-          ledger.data && !ledger.isError
+          aggregate.data && !aggregate.isError
             ? describeDayCounts(days)
             : 'Day by day',
         actions: (
@@ -97,7 +98,7 @@ export function CalendarScreen({
   return (
     <Screen {...header}>
       <ScrollBody>
-        <LoadableView loadable={ledger} skeleton="month">
+        <LoadableView loadable={aggregate} skeleton="month">
           {monthLedger => (
             <>
               <Card style={styles.monthCard}>
@@ -116,7 +117,7 @@ export function CalendarScreen({
               </Card>
               {!selection && (
                 <MonthSummary
-                  ledger={monthLedger}
+                  aggregate={monthLedger}
                   onShowToday={() => monthPicker.onChange(getYearMonth(today))}
                   onAddIncome={onAddIncome}
                 />

@@ -19,8 +19,8 @@ import type {ScreenHeaderProps} from '../../components/ui/ScreenHeader';
 import {ScrollBody} from '../../components/ui/ScrollBody';
 import {SectionHeader} from '../../components/ui/SectionHeader';
 import {StateMessage} from '../../components/ui/StateMessage';
+import {formatEntryCount} from '../../domain/formatCount';
 import {findLaterIncomeStartDate} from '../../domain/reports/incomeStart';
-import {formatEntryCount} from '../../domain/text';
 import {formatDate} from '../../domain/dates/formatDate';
 import {getYear, type LocalDate} from '../../domain/dates/localDate';
 import {summarizeDay} from '../../domain/reports/daySummary';
@@ -33,7 +33,7 @@ const MAX_TITLE_LENGTH = 21;
 interface DayDetailScreenProps {
   date: LocalDate;
   /** Covers only date. */
-  ledger: Loadable<LedgerAggregate>;
+  aggregate: Loadable<LedgerAggregate>;
   pagedEntries: PagedEntries;
   onAddEntry(): void;
   onOpenIncome(): void;
@@ -50,7 +50,7 @@ function formatTitle(date: LocalDate): string {
 
 export function DayDetailScreen({
   date,
-  ledger,
+  aggregate,
   pagedEntries,
   onAddEntry,
   onOpenIncome,
@@ -64,24 +64,24 @@ export function DayDetailScreen({
     onBack,
   };
 
-  if (ledger.isError || !ledger.data) {
+  if (aggregate.isError || !aggregate.data) {
     return (
       <Screen
         {...header}
-        headerContent={!ledger.isError && <DayBalanceCardSkeleton />}>
+        headerContent={!aggregate.isError && <DayBalanceCardSkeleton />}>
         <ScrollBody>
-          <LoadableFallback loadable={ledger} skeleton="rows" />
+          <LoadableFallback loadable={aggregate} skeleton="rows" />
         </ScrollBody>
       </Screen>
     );
   }
 
-  const day = summarizeDay(ledger.data, date);
+  const day = summarizeDay(aggregate.data, date);
   const isFuture = day.status === 'future';
   const incomeStartDate =
     day.status === 'untracked'
       ? null
-      : findLaterIncomeStartDate(ledger.data.incomeSources, date);
+      : findLaterIncomeStartDate(aggregate.data.incomeSources, date);
   return (
     <Screen
       {...header}
@@ -114,7 +114,7 @@ export function DayDetailScreen({
         }
         footer={
           <DayAccruals
-            ledger={ledger.data}
+            aggregate={aggregate.data}
             day={day}
             onOpenFixedCosts={onOpenFixedCosts}
           />

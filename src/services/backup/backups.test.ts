@@ -79,7 +79,7 @@ describe('createBackup', () => {
     });
   });
 
-  it('deletes a file that reads back differently', async () => {
+  it('fails when the file reads back differently', async () => {
     const device = await createBackupDevice({
       ledger,
       faults: ['iCloudCorruptRead'],
@@ -88,6 +88,16 @@ describe('createBackup', () => {
     const result = runToCompletion(createBackup(device, 'manual'));
 
     await expect(result).rejects.toMatchObject({code: 'readBackMismatch'});
+  });
+
+  it('deletes a file that reads back differently', async () => {
+    const device = await createBackupDevice({
+      ledger,
+      faults: ['iCloudCorruptRead'],
+    });
+
+    await Promise.allSettled([runToCompletion(createBackup(device, 'manual'))]);
+
     expect(await listBackupDates(device)).toEqual([]);
   });
 
@@ -110,17 +120,19 @@ describe('createBackup', () => {
   });
 
   it('keeps one scale when the currency changes between two pages of entries', async () => {
-    const device = await createBackupDevice({
-      ledger: multiPageLedger,
-      faults: ['databaseSlow'],
+    const device = await createBackupDevice({ledger: multiPageLedger});
+    const {connection, database} = device;
+    const {execute} = connection;
+    jest.spyOn(connection, 'execute').mockImplementation((sql, parameters) => {
+      if (sql.includes('ORDER BY localDate')) {
+        database.runTransaction(repositories =>
+          changeCurrency(repositories, 'KWD'),
+        );
+      }
+      return execute(sql, parameters);
     });
-    const backup = createBackup(device, 'manual');
-    await jest.advanceTimersByTimeAsync(17_000);
 
-    device.database.runTransaction(repositories =>
-      changeCurrency(repositories, 'KWD'),
-    );
-    await runToCompletion(backup);
+    await runToCompletion(createBackup(device, 'manual'));
 
     const {entries} = await readNewestDocument(device);
     expect(new Set(entries.map((entry: Entry) => entry.amountMinor))).toEqual(

@@ -7,7 +7,7 @@ import {
 import {
   ignoreProgress,
   type ProgressListener,
-} from '../../domain/backup/slices';
+} from '../../domain/backup/progress';
 import type {Settings} from '../../domain/settings';
 import {assertOnline} from '../connectivity/connectivity';
 import type {BackupContext} from './backupContext';

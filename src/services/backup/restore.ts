@@ -6,7 +6,7 @@ import {
   ignoreProgress,
   type ProgressListener,
   scaleProgress,
-} from '../../domain/backup/slices';
+} from '../../domain/backup/progress';
 import type {Category} from '../../domain/entries/category';
 import type {Settings} from '../../domain/settings';
 import {assertOnline} from '../connectivity/connectivity';

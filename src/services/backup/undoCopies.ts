@@ -2,7 +2,7 @@ import {readLedger} from '../../database/operations/readLedger';
 import type {Repositories} from '../../database/repositories';
 import {createBackupIdentity} from '../../domain/backup/backupFile';
 import {isUndoCopyExpired} from '../../domain/backup/rotation';
-import type {ProgressListener} from '../../domain/backup/slices';
+import type {ProgressListener} from '../../domain/backup/progress';
 import type {BackupContext} from './backupContext';
 import {writeBackupFile} from './writeBackupFile';
 

@@ -7,7 +7,10 @@ import {CURRENT_SCHEMA_VERSION} from '../../domain/backup/backupSchema';
 import {areBytesEqual} from '../../domain/backup/bytes';
 import {encodeBackup} from '../../domain/backup/encodeBackup';
 import type {Ledger} from '../../domain/backup/ledger';
-import {type ProgressListener, scaleProgress} from '../../domain/backup/slices';
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../domain/backup/progress';
 import type {BackupStorage} from './backupStorage';
 
 /** Resolves only if the stored file reads back byte for byte. */
