@@ -6,7 +6,7 @@ const SLOW_READ_DELAY_MS = 5000;
 const FUTURE_SCHEMA_VERSION = 1000;
 export const DISK_FULL_MESSAGE = 'database or disk is full';
 export const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/;
-/** The reads that screens make. Start-up makes none of them. */
+/** The reads that screens make. */
 const LEDGER_READ_PATTERN =
   /^\s*SELECT[^]*FROM (entries|incomeSources|fixedCosts)/;
 const ENTRY_PAGE_PATTERN = /^\s*SELECT id,\S* FROM entries[^]*LIMIT \?$/;
@@ -28,8 +28,11 @@ export async function openFaultyConnection(
   if (faults.has('databaseTooNew')) {
     await connection.execute(`PRAGMA user_version = ${FUTURE_SCHEMA_VERSION}`);
   }
+  // The launch is never slowed, so that the screens' loading states can be reached.
+  let hasLaunched = false;
   return {
     async execute<Row>(sql: string, parameters?: SqlValue[]) {
+      hasLaunched ||= sql === 'COMMIT';
       if (faults.has('diskFull') && WRITE_PATTERN.test(sql)) {
         throw new Error(DISK_FULL_MESSAGE);
       }
@@ -39,7 +42,11 @@ export async function openFaultyConnection(
       if (faults.has('entryListRead') && isEntryListRead(sql, parameters)) {
         throw new Error('disk I/O error');
       }
-      if (faults.has('databaseSlow') && LEDGER_READ_PATTERN.test(sql)) {
+      if (
+        faults.has('databaseSlow') &&
+        hasLaunched &&
+        LEDGER_READ_PATTERN.test(sql)
+      ) {
         await waitForDelay(SLOW_READ_DELAY_MS);
       }
       return connection.execute<Row>(sql, parameters);

@@ -49,5 +49,10 @@ captureState('home-income-paused', {
     await pressButton(page, 'Back');
   },
 });
-captureState('home-loading', {parameters: {fault: 'databaseSlow'}});
+captureState('home-loading', {
+  // Home has its data at launch, and loads again at midnight.
+  parameters: {fault: 'databaseSlow', now: '2027-01-21T23:59:50'},
+  reachState: page =>
+    page.getByRole('progressbar', {name: 'Loading'}).waitFor(),
+});
 captureState('home-error', {parameters: {fault: 'databaseRead'}});

@@ -150,6 +150,12 @@ describe('Home', () => {
     ).toBeOnTheScreen();
   });
 
+  it('needs no read after the launch', async () => {
+    await renderApp({ledger: deficitLedger, faults: ['databaseSlow']});
+
+    expect(getBalanceText()).toBe('−$30.00');
+  });
+
   it('loads on Retry after a failed read', async () => {
     const {faults} = await renderApp({
       ledger: deficitLedger,

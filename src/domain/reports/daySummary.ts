@@ -70,13 +70,13 @@ export function summarizeDay(
   const {balanceMinor} = totals;
   const isShaded = isDayTracked({status}) && balanceMinor !== 0;
   return {
-    ...totals,
     date,
     status,
     sign: getAmountSign(balanceMinor, aggregate.precision),
     shadeLevel: isShaded
       ? getShadeLevel(balanceMinor, totals.earnedMinor)
       : null,
+    ...totals,
   };
 }
 
