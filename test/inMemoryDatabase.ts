@@ -8,7 +8,11 @@ import type {DateRange} from '../src/domain/dates/localDate';
 
 export async function createInMemoryConnection() {
   const sqlJs = await initSqlJs();
-  return createSqlJsConnection(new sqlJs.Database());
+  const database = new sqlJs.Database();
+  return {
+    ...createSqlJsConnection(database),
+    deleteDatabase: () => database.close(),
+  };
 }
 
 /** Returns the app's SQL repositories over an in-memory database that holds ledger. */

@@ -82,6 +82,8 @@ async function runSequence({startDate, timeZone, steps}: Sequence) {
       );
     }
   }
+  // The memory of sql.js holds only about 1,300 open databases.
+  app.connection.deleteDatabase();
   return executedNames;
 }
 

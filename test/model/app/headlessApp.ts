@@ -15,8 +15,8 @@ const OFFSET_READERS = Object.fromEntries(
 export type HeadlessApp = Awaited<ReturnType<typeof launchHeadlessApp>>;
 
 export async function launchHeadlessApp() {
-  const {services} = await createTestDevice({tier: 'tier2'});
-  return {services, store: await openStore(services)};
+  const {connection, services} = await createTestDevice({tier: 'tier2'});
+  return {connection, services, store: await openStore(services)};
 }
 
 /** Sets the phone's clock, and the store's date as useDeviceSync does. */
@@ -24,7 +24,7 @@ export function setDeviceClock(
   {services: {clock}, store}: HeadlessApp,
   {nowMs, timeZone}: ReferenceClock,
 ) {
-  // Jest's clock is not used, because it advances between a backup's slices.
+  // Jest's clock is not used, because it advances between a backup's chunks.
   clock.getNowMs = () => nowMs;
   clock.getUtcOffsetMinutes = OFFSET_READERS[timeZone];
   store.dispatch(setToday(getLocalNow(clock).localDate));
