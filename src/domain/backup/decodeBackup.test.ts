@@ -85,6 +85,8 @@ describe('decodeBackup', () => {
     ['entries.0.amountMinor', 19.99, 'invalidRow'],
     ['entries.0.amountMinor', 2 ** 53, 'invalidRow'],
     ['entries.0.localDate', '2027-02-29', 'invalidRow'],
+    ['entries.0.localDate', '2027/01/15', 'invalidRow'],
+    ['entries.0.note', 'x'.repeat(501), 'invalidRow'],
     ['entries.0.occurredAt', 9e15, 'invalidRow'],
     ['entries.0.utcOffsetMinutes', 1081, 'invalidRow'],
     ['fixedCosts.0.categoryId', 'gifts', 'unknownCategory'],
