@@ -77,7 +77,7 @@ describe('the figures of each day of a generated ledger', () => {
     RENDERED_TEST_TIMEOUT_MS,
   );
 
-  it('are equal in the slices of a day, a month and a year', async () => {
+  it('are equal in the aggregates of a day, a month and a year', async () => {
     const today = '2027-01-21';
     const january = getMonthRange('2027-01');
     const ledgerArbitrary = createLedgerArbitrary({

@@ -12,7 +12,7 @@ const {getBackupFiles} = backupServiceApi.endpoints;
 const {getUndoCopy} = backupDatabaseApi.endpoints;
 
 /** Running all timers instead would expire the cache and hide stale results. */
-async function runSlices<Result>(operation: Promise<Result>) {
+async function runChunks<Result>(operation: Promise<Result>) {
   let isSettled = false;
   Promise.allSettled([operation]).then(() => {
     isSettled = true;
@@ -24,12 +24,12 @@ async function runSlices<Result>(operation: Promise<Result>) {
 }
 
 async function restoreFile({store}: HeadlessApp, file: BackupIdentity) {
-  const preparedRestore = await runSlices(store.dispatch(loadBackup(file)));
-  await runSlices(store.dispatch(restoreBackup(preparedRestore)));
+  const preparedRestore = await runChunks(store.dispatch(loadBackup(file)));
+  await runChunks(store.dispatch(restoreBackup(preparedRestore)));
 }
 
 export async function createBackup({store}: HeadlessApp) {
-  await runSlices(store.dispatch(runBackup('manual')));
+  await runChunks(store.dispatch(runBackup('manual')));
 }
 
 export async function restoreListedBackup(app: HeadlessApp, createdAt: number) {
