@@ -73,6 +73,18 @@ describe('restoring a backup', () => {
     ).toBeOnTheScreen();
   });
 
+  it('lists the restored categories', async () => {
+    await renderBackupScreen();
+
+    await restoreBackup();
+    await pressButton('Back');
+    await pressButton(/^Categories/);
+
+    expect(
+      screen.getByRole('button', {name: 'Restore Pets'}),
+    ).toBeOnTheScreen();
+  });
+
   it('withdraws the Undo of an earlier entry when it starts', async () => {
     const device = await renderApp({tier: 'tier1'});
     await seedBackup(device);
