@@ -56,7 +56,7 @@ export function useRestoreFlow(): RestoreFlow {
     stepName: StepName,
     runTask: (onProgress: ProgressListener) => Promise<RestoreState>,
   ): Promise<void> {
-    // A double tap would restore twice, and so overwrite the undo copy.
+    // A double tap would restore twice, and make a second undo copy.
     if (runningStep.current) {
       return;
     }

@@ -3,7 +3,7 @@ import type {IncomeTerms} from './incomeSource';
 const TERM_GROUPS = ['pay', 'window', 'workDays'] as const;
 
 /** The fields of a group have meaning only together, so they change together. */
-export type TermGroup = (typeof TERM_GROUPS)[number];
+type TermGroup = (typeof TERM_GROUPS)[number];
 
 const GROUP_BY_FIELD: Record<string, TermGroup> = {
   amountMinor: 'pay',

@@ -26,7 +26,7 @@ export interface DailyAggregate {
   precision: AmountPrecision;
   incomeSources: IncomeSource[];
   fixedCosts: FixedCost[];
-  /** Only dates with entries have a key. */
+  /** Covers at least range. Only dates with entries have a key. */
   totalsByDate: Record<LocalDate, EntryTotals>;
 }
 
